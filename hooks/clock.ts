@@ -1,0 +1,21 @@
+import { useEffect, useState } from "react";
+import { dateOf, MINUTE } from "@/domain/time";
+import { onClockJump, serverNow } from "@/services/serverClock";
+
+/** The server's time in milliseconds, ticking. */
+export function useServerNow(everyMs = 1000) {
+  const [now, setNow] = useState(serverNow);
+  useEffect(() => {
+    const tick = () => setNow(serverNow());
+    const timer = setInterval(tick, everyMs);
+    const unsubscribe = onClockJump(tick);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [everyMs]);
+  return now;
+}
+
+/** Today in San Diego, by the server's clock. */
+export const useToday = () => dateOf(useServerNow(MINUTE));

@@ -1,0 +1,33 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useFreshUser } from "@/hooks/session";
+import { useScheme } from "@/hooks/theme";
+import { goLive } from "@/services/socket";
+import type { StackRoutes } from "@/types/routes";
+import { navigationTheme } from "./appearance";
+import { links } from "./links";
+import { Stack } from "./Stack";
+
+const documentTitle = {
+  formatter: (options?: { title?: string }, route?: { name: string }) =>
+    route ? `${options?.title ?? route.name} · Lineup` : "Lineup",
+};
+
+/** Everything that runs while someone is signed in. */
+export function SignedIn({ newVendor }: { newVendor: boolean }) {
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  useFreshUser();
+  useEffect(() => goLive(), []);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={links}
+      theme={navigationTheme(useScheme())}
+      documentTitle={documentTitle}
+      onReady={() => newVendor && navigation.navigate("Onboarding")}
+    >
+      <Stack />
+    </NavigationContainer>
+  );
+}

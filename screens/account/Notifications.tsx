@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function Notifications() {
+  return (
+    <Page>
+      <Text>Notifications</Text>
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function BookingDetail() {
+  return (
+    <Page>
+      <Text>BookingDetail</Text>
+    </Page>
+  );
+}

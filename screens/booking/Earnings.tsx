@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function Earnings() {
+  return (
+    <Page>
+      <Text>Earnings</Text>
+    </Page>
+  );
+}

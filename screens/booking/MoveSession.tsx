@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function MoveSession() {
+  return (
+    <Page>
+      <Text>MoveSession</Text>
+    </Page>
+  );
+}

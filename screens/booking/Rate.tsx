@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function Rate() {
+  return (
+    <Page>
+      <Text>Rate</Text>
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function BeachMap() {
+  return (
+    <Page>
+      <Text>BeachMap</Text>
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function Home() {
+  return (
+    <Page>
+      <Text>Home</Text>
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import { Page, Text } from "@/components/ui";
+
+export function EditProfile() {
+  return (
+    <Page>
+      <Text>EditProfile</Text>
+    </Page>
+  );
+}
