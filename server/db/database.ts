@@ -1,0 +1,32 @@
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+import type { Pool } from "pg";
+
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  /** Use only the handle that it gives: the embedded database has one connection, and would hang. */
+  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Present on PostgreSQL, where several servers may share the database. */
+  pool?: Pool;
+  close(): Promise<void>;
+}
+
+/** Builds a statement once for each handle, so that a hot query is neither rebuilt nor replanned. */
+export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => Statement {
+  const built = new WeakMap<Db, Statement>();
+  return (db) => {
+    let statement = built.get(db);
+    if (!statement) built.set(db, (statement = build(db)));
+    return statement;
+  };
+}
+
+/** The row of a statement that always returns one. */
+export function only<Row>(rows: Row[]): Row {
+  if (!rows[0]) throw new Error("Expected a row");
+  return rows[0];
+}
+
+/** A LIKE pattern that finds this text literally, anywhere. */
+export const containing = (text: string) => `%${text.replace(/[\\%_]/g, "\\$&")}%`;

@@ -1,0 +1,4 @@
+import { openEmbedded } from "@/server/db/embedded";
+
+/** A new, migrated database that nothing else uses. */
+export const openTestDatabase = () => openEmbedded();
