@@ -18,7 +18,7 @@ const wireTypesOnly = {
   message: "Import wire types only: zod is too large for the app's bundle.",
 };
 const forbid = (folder, ...patterns) => ({
-  files: [`${folder}/**/*.{ts,tsx}`],
+  files: [`${folder}/**/*.{ts,tsx,mts}`],
   ignores: tests,
   rules: {
     "@typescript-eslint/no-restricted-imports": ["error", { patterns: [climbing, ...patterns] }],
@@ -30,7 +30,7 @@ module.exports = defineConfig([
   expo,
   prettier,
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
       // A schema and the type that it gives share a name.

@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from "node:timers";
 import type { Context } from "@/server/context";
 import { Refusal } from "@/server/http/refusals";
 
