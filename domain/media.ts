@@ -9,6 +9,8 @@ export const mediaLimits = {
   videoSeconds: 180,
 } as const;
 
+export const mediaLimitsHint = `Photos can be up to ${mediaLimits.photoBytes / MIB} MB, and videos up to ${mediaLimits.videoBytes / MIB} MB and ${mediaLimits.videoSeconds / 60} minutes.`;
+
 /** Why a file is turned away, in words for the person who sent it. */
 export const mediaRefusals = {
   empty_file: "That file is empty.",
@@ -42,3 +44,7 @@ export function brokenMediaLimit(measures: MediaMeasures): MediaRefusal | null {
   // Whole seconds: a clip trimmed to 3:00 runs a frame or an audio packet over.
   return Math.round(durationMs / 1000) > mediaLimits.videoSeconds ? "video_too_long" : null;
 }
+
+/** What a saved file is called. An upload's own name is never kept. */
+export const downloadName = (mediaId: string, kind: MediaKind) =>
+  `lineup-${mediaId.slice(0, 8)}.${kind === "video" ? "mp4" : "jpg"}`;

@@ -56,14 +56,10 @@ jest.mock("expo-web-browser", () => ({
   openBrowserAsync: jest.fn(async () => ({ type: "cancel" })),
 }));
 
-jest.mock("expo-video", () => ({
-  VideoView: require("react-native").View,
-  useVideoPlayer: () => ({
-    play: jest.fn(),
-    pause: jest.fn(),
-    addListener: () => ({ remove: jest.fn() }),
-  }),
-}));
+jest.mock("expo-video", () => require("./fakeMedia").video);
+jest.mock("expo-image-picker", () => require("./fakeMedia").picker);
+jest.mock("expo-file-system", () => require("./fakeMedia").fileSystem);
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 jest.mock("react-native-maps", () => {
   const { View, Pressable } = require("react-native");

@@ -7,7 +7,10 @@ export const MediaView = z.object({
   /** The display-size photo, or the video. */
   url: z.string(),
   thumbUrl: z.string(),
+  /** The full-size file, sent as a download. */
   fullUrl: z.string(),
+  /** A still from a video, at display size. */
+  posterUrl: z.string().optional(),
   /** A ThumbHash, in base64. */
   placeholder: z.string(),
   width: z.int(),

@@ -1,0 +1,1 @@
+export { Viewer as MediaViewer } from "./viewer/Viewer";
