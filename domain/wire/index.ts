@@ -7,6 +7,7 @@ import { checkoutRoutes } from "./checkout";
 import { demoRoutes } from "./demo";
 import { notificationRoutes } from "./notifications";
 import { systemRoutes } from "./system";
+import { vendorRoutes } from "./vendors";
 
 /** The whole API. The server validates with it, the app takes its types, and OpenAPI describes it. */
 export const routes = {
@@ -14,6 +15,7 @@ export const routes = {
   ...accountRoutes,
   ...beachRoutes,
   ...browseRoutes,
+  ...vendorRoutes,
   ...checkoutRoutes,
   ...bookingRoutes,
   ...notificationRoutes,
