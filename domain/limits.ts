@@ -1,6 +1,8 @@
 /** Lengths are Unicode code points, counted after trimming. */
 export const MAX_LENGTH = {
   displayName: 60,
+  place: 60,
+  search: 254,
   caption: 200,
   meetingPoint: 200,
   included: 500,

@@ -1,3 +1,4 @@
+import { adminHandlers } from "./admin/routes";
 import { authHandlers } from "./auth/routes";
 import { beachHandlers } from "./beaches/routes";
 import type { Handlers } from "./http/handler";
@@ -6,6 +7,7 @@ import { paymentHandlers } from "./payments/routes";
 
 /** The routes that both modes serve. */
 export const handlers: Handlers = {
+  ...adminHandlers,
   ...authHandlers,
   ...beachHandlers,
   ...notificationHandlers,

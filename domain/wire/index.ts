@@ -1,11 +1,13 @@
 import type { z } from "zod";
 import { accountRoutes } from "./account";
+import { adminRoutes } from "./admin";
 import { beachRoutes } from "./beaches";
 import { bookingRoutes } from "./bookings";
 import { browseRoutes } from "./browse";
 import { checkoutRoutes } from "./checkout";
 import { demoRoutes } from "./demo";
 import { notificationRoutes } from "./notifications";
+import { privacyRoutes } from "./privacy";
 import { systemRoutes } from "./system";
 import { vendorRoutes } from "./vendors";
 
@@ -19,6 +21,8 @@ export const routes = {
   ...checkoutRoutes,
   ...bookingRoutes,
   ...notificationRoutes,
+  ...adminRoutes,
+  ...privacyRoutes,
   ...demoRoutes,
 };
 
