@@ -2,6 +2,7 @@ import { adminHandlers } from "./admin/routes";
 import { authHandlers } from "./auth/routes";
 import { beachHandlers } from "./beaches/routes";
 import type { Handlers } from "./http/handler";
+import { mediaHandlers } from "./media/routes";
 import { notificationHandlers } from "./notifications/routes";
 import { paymentHandlers } from "./payments/routes";
 
@@ -10,6 +11,7 @@ export const handlers: Handlers = {
   ...adminHandlers,
   ...authHandlers,
   ...beachHandlers,
+  ...mediaHandlers,
   ...notificationHandlers,
   ...paymentHandlers,
 };

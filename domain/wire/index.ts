@@ -6,6 +6,7 @@ import { bookingRoutes } from "./bookings";
 import { browseRoutes } from "./browse";
 import { checkoutRoutes } from "./checkout";
 import { demoRoutes } from "./demo";
+import { mediaRoutes } from "./media";
 import { notificationRoutes } from "./notifications";
 import { privacyRoutes } from "./privacy";
 import { systemRoutes } from "./system";
@@ -20,6 +21,7 @@ export const routes = {
   ...vendorRoutes,
   ...checkoutRoutes,
   ...bookingRoutes,
+  ...mediaRoutes,
   ...notificationRoutes,
   ...adminRoutes,
   ...privacyRoutes,

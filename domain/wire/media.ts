@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { Id } from "./common";
+import type { RouteTable } from "./route";
 
 export const MediaView = z.object({
   mediaId: Id,
@@ -18,3 +19,19 @@ export const MediaView = z.object({
   durationMs: z.int().nullable(),
 });
 export type MediaView = z.infer<typeof MediaView>;
+
+export const mediaRoutes = {
+  "POST /media": {
+    summary: "Upload a photo or a video, private until it is attached to a profile",
+    access: "signedIn",
+    upload: true,
+    response: MediaView,
+  },
+  "GET /media/:id/:file": {
+    summary: "Fetch a file by a link that another route gave, with Range support",
+    access: "public",
+    params: z.object({ file: z.string() }),
+    query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+    response: "application/octet-stream",
+  },
+} satisfies RouteTable;

@@ -43,3 +43,13 @@ export async function detachMedia(tx: Tx, ids: string[], use: Use) {
       .where(eq(media.id, id));
   }
 }
+
+export const isUnused = sql`${media.publicUses} + ${media.privateUses} = 0 and ${media.removedAt} is null`;
+
+/** Stops serving whatever this person uploaded and never attached. */
+export async function removeUnusedUploads(tx: Tx, ownerId: string) {
+  await tx.db
+    .update(media)
+    .set({ removedAt: tx.now })
+    .where(and(eq(media.ownerId, ownerId), isUnused));
+}

@@ -8,3 +8,6 @@ export const fileNames = {
   /** A video in the codec that it came in, served until `video` has been made from it. */
   unconverted: "unconverted.mp4",
 } as const;
+
+/** Not a file of its own: the video, sent as an attachment. */
+export const VIDEO_DOWNLOAD = "full.mp4";

@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import pLimit from "p-limit";
 
@@ -26,7 +27,7 @@ function nextMessage<T>(worker: ChildProcess): Promise<T | null> {
 /** Runs tasks in child processes, which start on demand and end when idle. */
 export class WorkerPool {
   private readonly limit;
-  private readonly idle = new Map<ChildProcess, NodeJS.Timeout>();
+  private readonly idle = new Map<ChildProcess, AbortController>();
 
   constructor(
     size: number,
@@ -35,17 +36,22 @@ export class WorkerPool {
     this.limit = pLimit(size);
   }
 
-  run<T extends Task>(task: T): Promise<TaskResults[T["name"]]> {
+  run<T extends Task>(task: T, signal?: AbortSignal): Promise<TaskResults[T["name"]]> {
     return this.limit(async () => {
       const worker = this.takeIdle() ?? (await this.start());
-      const timer = setTimeout(() => worker.kill("SIGKILL"), this.timeoutMs);
+      const stop = () => worker.kill("SIGKILL");
+      const timer = setTimeout(stop, signal?.aborted ? 0 : this.timeoutMs);
+      signal?.addEventListener("abort", stop);
       worker.send(task);
-      const reply = await nextMessage<Reply>(worker).finally(() => clearTimeout(timer));
+      const reply = await nextMessage<Reply>(worker).finally(() => {
+        clearTimeout(timer);
+        signal?.removeEventListener("abort", stop);
+      });
       if (!reply) throw new MediaRefused("broken_media", { cause: "The decoder crashed or hung" });
 
       // A decoder that failed part-way may still hold files and memory.
       if ("result" in reply) this.rest(worker);
-      else worker.kill("SIGKILL");
+      else stop();
 
       if ("fault" in reply) throw new Error(`Media worker: ${reply.fault}`);
       if ("refusal" in reply) throw new MediaRefused(reply.refusal, { cause: reply.detail });
@@ -62,6 +68,8 @@ export class WorkerPool {
       stdio: ["ignore", "ignore", "ignore", "ipc"],
     });
     worker.once("exit", () => this.idle.delete(worker));
+    // A message to a worker that has just died must not take the server with it.
+    worker.on("error", () => worker.kill("SIGKILL"));
     if (!(await nextMessage(worker))) throw new Error(`${workerFile} failed to start`);
     // A running task's timer keeps the server alive. An idle worker must not.
     worker.unref();
@@ -70,8 +78,8 @@ export class WorkerPool {
   }
 
   private takeIdle(): ChildProcess | undefined {
-    for (const [worker, timer] of this.idle) {
-      clearTimeout(timer);
+    for (const [worker, resting] of this.idle) {
+      resting.abort();
       this.idle.delete(worker);
       return worker;
     }
@@ -82,6 +90,8 @@ export class WorkerPool {
       this.idle.delete(worker);
       worker.kill("SIGKILL");
     };
-    this.idle.set(worker, setTimeout(retire, IDLE_MS).unref());
+    const resting = new AbortController();
+    this.idle.set(worker, resting);
+    sleep(IDLE_MS, null, { ref: false, signal: resting.signal }).then(retire, () => undefined);
   }
 }
