@@ -119,7 +119,11 @@ CREATE TABLE "media" (
 	"public_uses" integer DEFAULT 0 NOT NULL,
 	"private_uses" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"removed_at" timestamp (3) with time zone
+	"removed_at" timestamp (3) with time zone,
+	"purged" boolean DEFAULT false NOT NULL,
+	"unconverted" boolean DEFAULT false NOT NULL,
+	"convert_at" timestamp (3) with time zone,
+	"convert_attempts" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -305,6 +309,9 @@ CREATE INDEX "holds_vendor" ON "holds" USING btree ("vendor_id") WHERE state in 
 CREATE INDEX "holds_surfer" ON "holds" USING btree ("surfer_id") WHERE state in ('open', 'paying');--> statement-breakpoint
 CREATE INDEX "reviews_vendor" ON "reviews" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_surfer" ON "reviews" USING btree ("surfer_id");--> statement-breakpoint
+CREATE INDEX "media_unused" ON "media" USING btree ("created_at") WHERE public_uses + private_uses = 0 and removed_at is null;--> statement-breakpoint
+CREATE INDEX "media_unpurged" ON "media" USING btree ("removed_at") WHERE removed_at is not null and not purged;--> statement-breakpoint
+CREATE INDEX "media_converting" ON "media" USING btree ("convert_at") WHERE convert_at is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_collapse" ON "notifications" USING btree ("user_id","kind","ref_id") WHERE not read and kind in ('message', 'media_delivered');--> statement-breakpoint
