@@ -1,6 +1,8 @@
 import { adminHandlers } from "./admin/routes";
 import { authHandlers } from "./auth/routes";
 import { beachHandlers } from "./beaches/routes";
+import { blockHandlers } from "./chat/blockRoutes";
+import { chatHandlers } from "./chat/routes";
 import type { Handlers } from "./http/handler";
 import { mediaHandlers } from "./media/routes";
 import { notificationHandlers } from "./notifications/routes";
@@ -12,6 +14,8 @@ export const handlers: Handlers = {
   ...authHandlers,
   ...beachHandlers,
   ...mediaHandlers,
+  ...blockHandlers,
+  ...chatHandlers,
   ...notificationHandlers,
   ...paymentHandlers,
 };

@@ -4,6 +4,7 @@ import { adminRoutes } from "./admin";
 import { beachRoutes } from "./beaches";
 import { bookingRoutes } from "./bookings";
 import { browseRoutes } from "./browse";
+import { chatRoutes } from "./chat";
 import { checkoutRoutes } from "./checkout";
 import { demoRoutes } from "./demo";
 import { mediaRoutes } from "./media";
@@ -22,6 +23,7 @@ export const routes = {
   ...checkoutRoutes,
   ...bookingRoutes,
   ...mediaRoutes,
+  ...chatRoutes,
   ...notificationRoutes,
   ...adminRoutes,
   ...privacyRoutes,

@@ -1,0 +1,18 @@
+import { api } from "@/services/api";
+import { usePagedQuery, useWrite } from "./query";
+
+export const useBlockedPeople = () =>
+  usePagedQuery({
+    queryKey: ["blocks"],
+    fetchPage: (cursor) => api("GET /blocks", { query: { cursor } }),
+  });
+
+export const useBlock = () =>
+  useWrite((userId: string) => api("PUT /blocks/:userId", { params: { userId } }), {
+    topics: ["blocks", "threads", "bookings"],
+  });
+
+export const useUnblock = () =>
+  useWrite((userId: string) => api("DELETE /blocks/:userId", { params: { userId } }), {
+    topics: ["blocks", "threads", "bookings"],
+  });
