@@ -108,6 +108,32 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_one_a_booking" UNIQUE("booking_id")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"media_id" uuid,
+	"erased" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "messages_order" UNIQUE("thread_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"surfer_id" uuid NOT NULL,
+	"vendor_id" uuid NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"surfer_read_seq" integer DEFAULT 0 NOT NULL,
+	"vendor_read_seq" integer DEFAULT 0 NOT NULL,
+	"surfer_unread" integer DEFAULT 0 NOT NULL,
+	"vendor_unread" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "threads_one_a_pair" UNIQUE("surfer_id","vendor_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -283,6 +309,11 @@ ALTER TABLE "holds" ADD CONSTRAINT "holds_beach_id_beaches_id_fk" FOREIGN KEY ("
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_surfer_id_users_id_fk" FOREIGN KEY ("surfer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_surfer_id_users_id_fk" FOREIGN KEY ("surfer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_vendor_id_vendors_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."vendors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_about_id_users_id_fk" FOREIGN KEY ("about_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -309,6 +340,8 @@ CREATE INDEX "holds_vendor" ON "holds" USING btree ("vendor_id") WHERE state in 
 CREATE INDEX "holds_surfer" ON "holds" USING btree ("surfer_id") WHERE state in ('open', 'paying');--> statement-breakpoint
 CREATE INDEX "reviews_vendor" ON "reviews" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_surfer" ON "reviews" USING btree ("surfer_id");--> statement-breakpoint
+CREATE INDEX "threads_surfer" ON "threads" USING btree ("surfer_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_vendor" ON "threads" USING btree ("vendor_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "media_unused" ON "media" USING btree ("created_at") WHERE public_uses + private_uses = 0 and removed_at is null;--> statement-breakpoint
 CREATE INDEX "media_unpurged" ON "media" USING btree ("removed_at") WHERE removed_at is not null and not purged;--> statement-breakpoint
 CREATE INDEX "media_converting" ON "media" USING btree ("convert_at") WHERE convert_at is not null;--> statement-breakpoint
