@@ -23,6 +23,14 @@ export interface PagedQuery<Item> {
   refresh: () => Promise<unknown>;
 }
 
+interface PagedExtras<Reply> {
+  firstPage?: Reply;
+  /** The items came from the server since this component mounted, and not from a cache. */
+  fresh: boolean;
+  /** The items belong to the previous key. */
+  outdated: boolean;
+}
+
 interface PagedOptions<Reply> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Reply>;
@@ -39,7 +47,7 @@ export function usePagedQuery<Reply extends Page<{ id: string }>>({
   persist,
   keepPrevious,
   enabled,
-}: PagedOptions<Reply>): PagedQuery<Reply["items"][number]> & { firstPage?: Reply } {
+}: PagedOptions<Reply>): PagedQuery<Reply["items"][number]> & PagedExtras<Reply> {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
@@ -59,6 +67,8 @@ export function usePagedQuery<Reply extends Page<{ id: string }>>({
   return {
     items,
     firstPage: pages?.[0],
+    fresh: query.isFetchedAfterMount && query.isSuccess,
+    outdated: query.isPlaceholderData,
     loading: query.isPending,
     error: pages ? null : query.error,
     hasMore: query.hasNextPage,

@@ -27,6 +27,7 @@ export const useSession = create<Session>(() => ({
 }));
 
 const cleanUps = new Set<() => unknown>([dismissDialog]);
+const restorers = new Set<(user: User) => unknown>();
 let stopPersisting: (() => void) | undefined;
 
 /** Registers work to do whenever a sign-in ends. Returns the function that unregisters it. */
@@ -35,11 +36,15 @@ export function onSignOut(cleanUp: () => unknown) {
   return () => void cleanUps.delete(cleanUp);
 }
 
+/** Registers saved state to read back before a signed-in person's first screen is drawn. */
+export const onSignIn = (restore: (user: User) => unknown) => void restorers.add(restore);
+
 // Storage can be full or blocked. The sign-in then lasts until the app closes.
 const bestEffort = (...work: unknown[]) => Promise.allSettled(work);
 
 async function begin(token: string, user: User) {
   stopPersisting = await persistQueries(user.id);
+  await bestEffort(...[...restorers].map(async (restore) => restore(user)));
   useSession.setState({ ready: true, token, user, ended: null });
 }
 

@@ -15,3 +15,6 @@ export class ApiError extends Error {
 
 export const errorMessage = (error: unknown) =>
   error instanceof ApiError ? error.message : "Something went wrong. Try again.";
+
+/** True when the server never answered, so that the same request is worth sending again. */
+export const wentUnanswered = (error: unknown) => error instanceof ApiError && error.status === 0;
