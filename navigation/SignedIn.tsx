@@ -1,9 +1,11 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
+import { useReminders } from "@/hooks/reminders";
 import { useFreshUser } from "@/hooks/session";
 import { useScheme } from "@/hooks/theme";
 import { goLive } from "@/services/socket";
 import type { StackRoutes } from "@/types/routes";
+import { Alerts } from "./Alerts";
 import { navigationTheme } from "./appearance";
 import { links } from "./links";
 import { Stack } from "./Stack";
@@ -16,7 +18,9 @@ const documentTitle = {
 /** Everything that runs while someone is signed in. */
 export function SignedIn({ newVendor }: { newVendor: boolean }) {
   const navigation = useNavigationContainerRef<StackRoutes>();
+  const [ready, setReady] = useState(false);
   useFreshUser();
+  useReminders();
   useEffect(() => goLive(), []);
 
   return (
@@ -25,9 +29,13 @@ export function SignedIn({ newVendor }: { newVendor: boolean }) {
       linking={links}
       theme={navigationTheme(useScheme())}
       documentTitle={documentTitle}
-      onReady={() => newVendor && navigation.navigate("Onboarding")}
+      onReady={() => {
+        setReady(true);
+        if (newVendor) navigation.navigate("Onboarding");
+      }}
     >
       <Stack />
+      {ready && <Alerts navigation={navigation} />}
     </NavigationContainer>
   );
 }
