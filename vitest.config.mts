@@ -1,10 +1,19 @@
 import { defineConfig } from "vitest/config";
 
+const project = (name: string, include: string, globalSetup?: string) => ({
+  extends: true as const,
+  test: { name, include: [include], globalSetup },
+});
+
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
-    include: ["{domain,server,scripts,e2e}/**/*.test.ts"],
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    projects: [
+      project("domain", "{domain,scripts}/**/*.test.ts"),
+      project("server", "server/**/*.test.ts", "server/testing/templates.ts"),
+      project("system", "e2e/**/*.test.ts", "e2e/testing/prepareSystem.mjs"),
+    ],
   },
 });

@@ -1,13 +1,14 @@
 import cors from "cors";
 import { sql } from "drizzle-orm";
 import express, { type ErrorRequestHandler } from "express";
-import helmet from "helmet";
 import type { RouteKey } from "@/domain/wire";
 import type { Context } from "@/server/context";
 import { done, type Handlers } from "./handler";
 import { mount } from "./mount";
 import { describeApi } from "./openapi";
 import { notFound, toRefusal } from "./refusals";
+import { securityHeaders } from "./security";
+import { webApp } from "./webApp";
 
 export function createApp(ctx: Context, productHandlers: Handlers) {
   let description: string | undefined;
@@ -19,11 +20,17 @@ export function createApp(ctx: Context, productHandlers: Handlers) {
     ...productHandlers,
   };
 
+  const { corsOrigins = [], proxyHops = 0 } = ctx.settings;
   const app = express();
   app.set("etag", false);
-  app.use(helmet({ contentSecurityPolicy: false }));
-  app.use(cors({ origin: false, exposedHeaders: ["X-Server-Time"] }));
+  app.set("x-powered-by", false);
+  app.set("trust proxy", proxyHops);
+  app.use(securityHeaders(ctx.settings));
+  if (corsOrigins.length > 0) {
+    app.use(cors({ origin: corsOrigins, exposedHeaders: ["X-Server-Time"], maxAge: 7200 }));
+  }
   mount(app, ctx, handlers);
+  app.use(webApp());
   app.use(() => {
     throw notFound("page");
   });
