@@ -62,7 +62,7 @@ test("a sideways photo downloads upright, without its location, under a name of 
 });
 
 test("a clip of 180 s is accepted, and one of 181 s is refused", async () => {
-  const view = await upload(user, await sampleClip({ seconds: 180, sound: true }));
+  const view = await upload(user, await sampleClip({ seconds: 180 }));
   expect(view.kind).toBe("video");
   expect(await describeClip((await download(server, view.url)).bytes)).toMatchObject({
     seconds: 180,

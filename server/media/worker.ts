@@ -2,7 +2,7 @@
 import { constants, setPriority } from "node:os";
 
 import { processPhoto } from "./photo";
-import { MediaRefused } from "./refusal";
+import type { MediaRefused } from "./refusal";
 import type { Processed, Reply, Task } from "./tasks";
 
 const DISK_TROUBLE = /ENOSPC|EACCES|EMFILE|EROFS|no space left|unable to open/i;
@@ -14,7 +14,8 @@ async function decoding(work: Promise<Processed | null>): Promise<Reply> {
   } catch (error) {
     const detail = String(error);
     if (DISK_TROUBLE.test(detail)) throw error;
-    return { refusal: error instanceof MediaRefused ? error.refusal : "broken_media", detail };
+    // Not instanceof: run from source, video.mts gets its own copy of the class.
+    return { refusal: (error as Partial<MediaRefused>).refusal ?? "broken_media", detail };
   }
 }
 
