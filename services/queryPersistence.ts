@@ -12,7 +12,7 @@ import { userStorage } from "./userStorage";
 const MAX_CHARACTERS = 900_000;
 
 /** Keeps the newest queries that fit, each as it last succeeded. */
-export function serializeCache(cache: PersistedClient) {
+function serializeCache(cache: PersistedClient) {
   let room = MAX_CHARACTERS;
   const queries = cache.clientState.queries
     .map(({ state, promise: _inFlight, ...query }) => ({

@@ -17,6 +17,13 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
+// These parts of FlashList and the tab bar update on timers of their own, which no test awaits.
+const selfUpdating = ["ViewHolderCollection", "BottomTabView"];
+const logError = console.error;
+console.error = (...parts) => {
+  if (!(String(parts[0]).includes("act(") && selfUpdating.includes(parts[1]))) logError(...parts);
+};
+
 beforeEach(() => {
   fakeApi.reset();
   device.reset();

@@ -1,9 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { confirm, promptReason } from "@/stores/dialog";
+import { press } from "@/testing/press";
 import { renderScreen } from "@/testing/render";
 import { ApiError } from "@/utils/errors";
-
-const press = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
 
 beforeEach(() => void renderScreen(() => null));
 
@@ -13,7 +12,7 @@ test.each([
 ])("confirm answers %s with %s", async (button, expected) => {
   let answer: Promise<boolean> | undefined;
   act(() => void (answer = confirm({ title: "Remove it?", confirmLabel: "Remove" })));
-  press(button);
+  await press(button);
   expect(await answer).toBe(expected);
   expect(screen.queryByText("Remove it?")).toBeNull();
 });
@@ -25,14 +24,15 @@ test("a reason is required, and survives a refusal", async () => {
     answer = promptReason({ title: "Why?", label: "Reason", confirmLabel: "Send", action });
   });
 
-  press("Send");
+  await press("Send");
   expect(screen.getByText("Write a few words.")).toBeOnTheScreen();
   expect(action).not.toHaveBeenCalled();
 
   fireEvent.changeText(screen.getByLabelText("Reason"), " No waves ");
-  press("Send");
+  await press("Send");
   expect(await screen.findByText("Too late.")).toBeOnTheScreen();
 
-  await act(async () => press("Send"));
+  await press("Send");
+  await waitFor(() => expect(screen.queryByText("Why?")).toBeNull());
   expect(await answer).toBe("No waves");
 });
