@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { serveChat } from "./chat/events";
 import type { Context } from "./context";
 import { createApp } from "./http/app";
 import type { Handlers } from "./http/handler";
@@ -30,6 +31,7 @@ export async function listen({ extraHandlers, extraWork = [], ...parts }: Server
   const http = createServer(createApp(ctx, { ...handlers, ...extraHandlers?.(runner) }));
   ctx.io.attach(http);
   guardSockets(ctx);
+  serveChat(ctx);
   await once(http.listen(settings.port, settings.host), "listening");
 
   return {

@@ -40,7 +40,7 @@ export const messages = pgTable(
     senderId: userRef(),
     body: text().notNull(),
     mediaId: uuid().references(() => media.id),
-    /** Its sender deleted their account. */
+    /** An admin removed it, or its sender deleted their account. */
     erased: flag(),
     sentAt: instant().notNull(),
     readAt: instant(),
