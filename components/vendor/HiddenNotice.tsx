@@ -7,13 +7,15 @@ import { counted } from "@/domain/wording";
 import { useHealth } from "@/hooks/health";
 import { useApplyAgain, useOwnProfile } from "@/hooks/ownProfile";
 
+const quoted = (reason: string | null) => (reason ? `“${reason}”\n` : "");
+
 function Rejected({ reason }: { reason: string | null }) {
   const apply = useApplyAgain();
   return (
     <Notice
       tone="error"
       title="Your application wasn't accepted"
-      message={`${reason ? `${reason}\n\n` : ""}Your profile is hidden. Update it, then apply again.`}
+      message={`${quoted(reason)}Your profile is hidden. Update it, then apply again.`}
     >
       <Button
         compact
@@ -27,14 +29,14 @@ function Rejected({ reason }: { reason: string | null }) {
   );
 }
 
-function Suspended() {
-  const support = useHealth().data?.supportEmail;
+function Suspended({ reason }: { reason: string | null }) {
+  const support = useHealth()?.supportEmail;
   return (
     <Notice
       tone="error"
       icon="slash"
       title="Your account is suspended"
-      message={`Surfers can't find or book you. Confirmed bookings and earned payouts stand.${support ? ` Questions? Write to ${support}.` : ""}`}
+      message={`${quoted(reason)}Surfers can't find or book you. Confirmed bookings and earned payouts stand.${support ? ` Questions? Write to ${support}.` : ""}`}
     />
   );
 }
@@ -69,7 +71,7 @@ export function HiddenNotice({ linked = true }: { linked?: boolean }) {
   const profile = useOwnProfile().data;
   if (!profile || profile.visible) return null;
   if (profile.approval === "rejected") return <Rejected reason={profile.rejectReason} />;
-  if (profile.approval === "suspended") return <Suspended />;
+  if (profile.approval === "suspended") return <Suspended reason={profile.rejectReason} />;
   if (!profile.complete) return <Unfinished profile={profile} linked={linked} />;
   return (
     <Notice
