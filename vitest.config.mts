@@ -13,7 +13,8 @@ export default defineConfig({
     projects: [
       project("domain", "{domain,scripts}/**/*.test.ts"),
       project("server", "server/**/*.test.ts", "server/testing/templates.ts"),
-      project("system", "e2e/**/*.test.ts", "e2e/testing/prepareSystem.mjs"),
+      project("system", "e2e/system/*.test.ts", "e2e/testing/prepareSystem.mjs"),
+      project("package", "e2e/package.test.ts"),
     ],
   },
 });

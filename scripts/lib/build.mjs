@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { filesIn, fingerprint, keepFresh } from "./fresh.mjs";
+import { installPackages } from "./install.mjs";
 import { quietly, root, step, tool } from "./run.mjs";
 
 const SHARED = ["domain", "package-lock.json", "tsconfig.json", "scripts/lib/build.mjs"];
@@ -63,6 +64,7 @@ export const buildWebApp = () =>
   keepFresh("dist/web", fingerprint(APP), () => step("Building the web app", bundleWebApp));
 
 export async function buildAll() {
+  await installPackages();
   await buildServer();
   await buildWebApp();
 }

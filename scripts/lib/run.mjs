@@ -1,10 +1,10 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { accessSync, constants } from "node:fs";
-import { delimiter, join } from "node:path";
+import { accessSync, constants, readFileSync } from "node:fs";
+import { delimiter, join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 
-export const root = fileURLToPath(new URL("../..", import.meta.url));
+export const root = resolve(fileURLToPath(new URL("../..", import.meta.url)));
 
 /** Runs a program to its end, in the project's folder. Throws if it fails. */
 export async function run(program, args, { env, ...options } = {}) {
@@ -17,16 +17,23 @@ export async function run(program, args, { env, ...options } = {}) {
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream?.on("data", (text) => (output += text));
   const [code] = await once(child, "close");
-  if (code !== 0) throw new Error(`${output}\`${[program, ...args].join(" ")}\` failed.`);
+  if (code !== 0) throw new Error(`${output}Failed: ${[program, ...args].join(" ")}`);
   return output;
 }
 
 /** Keeps a program's output back, unless it fails. */
 export const quietly = { stdio: ["ignore", "pipe", "pipe"] };
 
-/** Runs an installed package's command. */
+export const readJson = (path) => JSON.parse(readFileSync(resolve(root, path), "utf8"));
+
+/** The script behind an installed package's command. */
+export function commandOf(name) {
+  const { bin } = readJson(`node_modules/${name}/package.json`);
+  return join(root, "node_modules", name, typeof bin === "string" ? bin : Object.values(bin)[0]);
+}
+
 export const tool = (name, args, options) =>
-  run(process.execPath, [join(root, "node_modules/.bin", name), ...args], options);
+  run(process.execPath, [commandOf(name), ...args], options);
 
 /** Says what is happening, that it is still going, and how long it took. */
 export async function step(title, work) {

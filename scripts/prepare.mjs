@@ -1,0 +1,9 @@
+import { buildAll } from "./lib/build.mjs";
+import { main, root } from "./lib/run.mjs";
+
+// npm runs this before it packs the project or installs it from git, and both need the build.
+// It also runs it after installing the packages of a checkout, which does not.
+const { npm_command: command, npm_config_local_prefix: project } = process.env;
+const packing = command === "pack" || command === "publish" || project !== root;
+
+if (packing) await main(buildAll);
