@@ -3,16 +3,22 @@ import { authHandlers } from "./auth/routes";
 import { beachHandlers } from "./beaches/routes";
 import { blockHandlers } from "./chat/blockRoutes";
 import { chatHandlers } from "./chat/routes";
+import { bookingHandlers } from "./bookings/routes";
 import type { Handlers } from "./http/handler";
 import { mediaHandlers } from "./media/routes";
 import { notificationHandlers } from "./notifications/routes";
 import { paymentHandlers } from "./payments/routes";
+import { gridHandlers } from "./vendors/grid";
+import { slotHandlers } from "./vendors/slots";
 
 /** The routes that both modes serve. */
 export const handlers: Handlers = {
   ...adminHandlers,
   ...authHandlers,
   ...beachHandlers,
+  ...gridHandlers,
+  ...slotHandlers,
+  ...bookingHandlers,
   ...mediaHandlers,
   ...blockHandlers,
   ...chatHandlers,

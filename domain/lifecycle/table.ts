@@ -37,7 +37,7 @@ const othersProposal = (booking: BookingState, occasion: Occasion) =>
 // prettier-ignore
 const table = {
   accepted: { from: ["requested"], action: "accept", by: ["vendor"], money: "capture" },
-  confirmed: { from: ["requested"], to: "confirmed", tells: ["surfer"] },
+  confirmed: { from: ["requested"], to: "confirmed", tells: ["others"] },
   capture_refused: { from: ["requested"], to: "declined", money: "release", tells: ["others"] },
   declined: {
     from: ["requested"], to: "declined", action: "decline", by: ["vendor"],
