@@ -14,6 +14,8 @@ export function useBarInsets() {
   return {
     top: header ? covered(header) : safe.top,
     bottom: tabBar ? covered(tabBar) : safe.bottom,
+    /** The part of the window under the content, which an open keyboard covers first. */
+    below: tabBar || safe.bottom,
   };
 }
 

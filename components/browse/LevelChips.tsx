@@ -14,6 +14,7 @@ export function LevelChips({ value, onChange, wrap }: Props) {
       {SKILL_LEVELS.map((level) => (
         <Chip
           key={level}
+          fitted
           label={SKILL_LABELS[level]}
           selected={level === value}
           onPress={() => onChange(level === value ? null : level)}

@@ -11,6 +11,8 @@ interface Props extends TapProps {
   selected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Smaller, and stretched to share its row, so that a few chips fit across a phone. */
+  fitted?: boolean;
   /** `radio` for one of many, `checkbox` for any of many, `button` when it opens something. */
   role?: "radio" | "checkbox" | "button";
 }
@@ -20,6 +22,7 @@ export function Chip({
   selected = false,
   icon,
   trailingIcon,
+  fitted = false,
   role = "radio",
   style,
   ...rest
@@ -31,12 +34,17 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : selected}
-      style={[styles.target, style]}
+      style={[styles.target, fitted && styles.grow, style]}
       {...rest}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, fitted && styles.fitted, selected && styles.selected]}>
         {icon && <Icon name={icon} size={15} color={ink} />}
-        <Text variant="captionStrong" color={ink} numberOfLines={1} style={styles.label}>
+        <Text
+          variant={fitted ? "smallStrong" : "captionStrong"}
+          color={ink}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={ink} />}
@@ -66,6 +74,7 @@ export function ChipRow({ label, wrap = false, children }: RowProps) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bleed}
+      contentContainerStyle={styles.grow}
     >
       {chips}
     </ScrollView>
@@ -87,10 +96,12 @@ const useStyles = makeStyles((palette) => ({
     justifyContent: "center",
     gap: 6,
   },
+  fitted: { paddingHorizontal: 6 },
+  grow: { flexGrow: 1 },
   selected: { backgroundColor: palette.gold, borderColor: palette.gold },
   label: { flexShrink: 1 },
   row: { flexDirection: "row", alignItems: "center", columnGap: space.sm },
   wrap: { flexWrap: "wrap" },
-  inset: { paddingHorizontal: space.md },
+  inset: { flexGrow: 1, paddingHorizontal: space.md },
   bleed: { marginHorizontal: -space.md, flexGrow: 0, flexShrink: 0 },
 }));

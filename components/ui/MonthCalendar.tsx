@@ -1,9 +1,10 @@
 import { DateTime } from "luxon";
 import { useState } from "react";
-import { Pressable, View } from "react-native";
-import { disabledOpacity, pressedOpacity, radius, size, space } from "@/constants/theme";
+import { View } from "react-native";
+import { radius, size, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
 import { IconButton } from "./IconButton";
+import { Tap } from "./Tap";
 import { Text } from "./Text";
 
 /** Every date is `YYYY-MM-DD`. */
@@ -56,7 +57,7 @@ export function MonthCalendar({
     const marked = Boolean(isMarked?.(date));
     const chosen = typeof selected === "string" ? selected === date : !!selected?.includes(date);
     return (
-      <Pressable
+      <Tap
         key={date}
         testID={`day-${date}`}
         role={Array.isArray(selected) ? "checkbox" : "radio"}
@@ -64,11 +65,7 @@ export function MonthCalendar({
         aria-label={day.toFormat("cccc, LLLL d") + (marked ? `, ${markLabel}` : "")}
         disabled={disabled}
         onPress={() => onSelect(date)}
-        style={({ pressed }) => [
-          styles.cell,
-          pressed && { opacity: pressedOpacity },
-          disabled && !chosen && { opacity: disabledOpacity },
-        ]}
+        style={styles.cell}
       >
         <View style={[styles.disc, marked && styles.marked, chosen && styles.chosen]}>
           <Text
@@ -79,7 +76,7 @@ export function MonthCalendar({
             {day.day}
           </Text>
         </View>
-      </Pressable>
+      </Tap>
     );
   }
 

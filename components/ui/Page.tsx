@@ -54,7 +54,7 @@ export function Page({
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bars.bottom }}>
+        <KeyboardStickyView offset={{ opened: bars.below }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: bars.bottom + 12 }]}

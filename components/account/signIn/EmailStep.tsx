@@ -31,7 +31,7 @@ export function EmailStep({ initialEmail, onSent }: Props) {
     <>
       <Welcome
         title="Lineup"
-        message="Book a surf instructor, photographer, videographer or coach at any San Diego beach."
+        message="Surf lessons, photos, video and coaching at any San Diego beach."
       />
       {expired && <Notice message="You've been signed out. Sign in again to carry on." />}
       <Field

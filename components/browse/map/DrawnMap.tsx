@@ -20,17 +20,17 @@ export function DrawnMap({ beaches, selectedId, onSelect }: MapProps) {
   const offset = useRef(0);
   const [viewHeight, setViewHeight] = useState(0);
 
-  // Keeps the chosen beach in sight. With none chosen, the chart opens on the busiest.
-  const busiest = pins.reduce((a, b) => (b.beach.vendorCount > a.beach.vendorCount ? b : a));
+  // Keeps the chosen beach in sight. With none chosen, the chart opens on the middle one.
+  const middleY = pins[Math.floor(pins.length / 2)]?.labelY;
   const chosenY = pins.find((pin) => pin.beach.id === selectedId)?.labelY;
   const opened = useRef(false);
   useEffect(() => {
-    const y = chosenY ?? (opened.current ? undefined : busiest.labelY);
+    const y = chosenY ?? (opened.current ? undefined : middleY);
     if (y === undefined || viewHeight === 0) return;
     const inSight = Math.abs(y - offset.current - viewHeight / 2) < viewHeight / 2 - LABEL_HEIGHT;
     if (!inSight) scroller.current?.scrollTo({ y: y - viewHeight / 2, animated: opened.current });
     opened.current = true;
-  }, [chosenY, busiest.labelY, viewHeight]);
+  }, [chosenY, middleY, viewHeight]);
 
   return (
     <View style={styles.sea}>
