@@ -8,6 +8,8 @@ import type { Handlers } from "./http/handler";
 import { mediaHandlers } from "./media/routes";
 import { notificationHandlers } from "./notifications/routes";
 import { paymentHandlers } from "./payments/routes";
+import { deletionHandlers } from "./privacy/deletion";
+import { legalHandlers } from "./privacy/legal";
 import { gridHandlers } from "./vendors/grid";
 import { slotHandlers } from "./vendors/slots";
 
@@ -24,4 +26,6 @@ export const handlers: Handlers = {
   ...chatHandlers,
   ...notificationHandlers,
   ...paymentHandlers,
+  ...deletionHandlers,
+  ...legalHandlers,
 };

@@ -44,7 +44,7 @@ export const Report = z.object({
   createdAt: Instant,
   reporter: Person,
   /** Whose content it is. */
-  subject: Person.extend({ isVendor: z.boolean() }),
+  subject: Person.extend({ hasProfile: z.boolean() }),
   /** The content as it is now, which is nothing once it has been deleted. */
   texts: z.array(z.string()),
   media: z.array(MediaView),
@@ -197,7 +197,7 @@ export const adminRoutes = {
     summary: "Try a stuck call now",
     access: "admin",
     body: Why.extend({ kind: z.enum(MONEY_MOVES) }),
-    response: z.object({ finished: z.boolean(), lastError: z.string().nullable() }),
+    response: z.object({ finished: z.boolean() }),
   },
   "GET /admin/actions": {
     summary: "Who did what and why, newest first",

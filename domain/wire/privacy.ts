@@ -10,5 +10,5 @@ export const privacyRoutes = {
     response: Done,
   },
   "GET /legal/terms": { summary: "The terms of use", access: "public", response: "text/html" },
-  "GET /legal/privacy": { summary: "The privacy notice", access: "public", response: "text/html" },
+  "GET /legal/privacy": { summary: "The privacy policy", access: "public", response: "text/html" },
 } satisfies RouteTable;
