@@ -6,12 +6,12 @@ import { toast } from "@/stores/toast";
 
 /** Asks what is wrong and tells the admins. Resolves to whether the report was sent. */
 async function report({ kind, refId }: { kind: ReportKind; refId: string }) {
-  const sharesMessages = kind === "thread" || kind === "message";
+  const sharesChat = kind === "thread" || kind === "user";
   const reason = await promptReason({
     title: `Report this ${REPORT_LABELS[kind]}`,
-    message: sharesMessages
-      ? "Lineup's admins will read what you report. The other person isn't told."
-      : "Lineup's admins will take a look. The other person isn't told who reported it.",
+    message: sharesChat
+      ? "Lineup's admins will read this person's latest messages to you. The person isn't told."
+      : "Lineup's admins will take a look. Its author isn't told who reported it.",
     label: "What's wrong?",
     maxLength: MAX_LENGTH.reason,
     confirmLabel: "Send report",

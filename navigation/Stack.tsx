@@ -27,6 +27,11 @@ export function Stack() {
 
       {role !== "admin" && (
         <Group>
+          <Screen
+            name="BlockedPeople"
+            component={screens.BlockedPeople}
+            options={{ title: "Blocked people" }}
+          />
           <Screen name="ChatThread" component={screens.ChatThread} options={{ title: "Chat" }} />
           <Screen
             name="MoveSession"

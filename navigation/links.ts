@@ -24,6 +24,7 @@ export const links: LinkingOptions<StackRoutes> = {
         },
       },
       Notifications: "updates",
+      BlockedPeople: "account/blocked",
 
       VendorProfile: "vendor/:vendorId",
       Onboarding: "welcome/:step?",

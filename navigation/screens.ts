@@ -20,4 +20,5 @@ export { Chats } from "@/screens/chat/Chats";
 export { ChatThread } from "@/screens/chat/ChatThread";
 
 export { Settings } from "@/screens/account/Settings";
+export { BlockedPeople } from "@/screens/account/BlockedPeople";
 export { Console } from "@/screens/admin/Console";

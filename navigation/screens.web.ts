@@ -31,4 +31,8 @@ export const Chats = lazyScreen("Chats", () => import("@/screens/chat/Chats"));
 export const ChatThread = lazyScreen("ChatThread", () => import("@/screens/chat/ChatThread"));
 
 export const Settings = lazyScreen("Settings", () => import("@/screens/account/Settings"));
+export const BlockedPeople = lazyScreen(
+  "BlockedPeople",
+  () => import("@/screens/account/BlockedPeople"),
+);
 export const Console = lazyScreen("Console", () => import("@/screens/admin/Console"));

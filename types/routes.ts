@@ -15,6 +15,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Notifications: undefined;
+  BlockedPeople: undefined;
 
   VendorProfile: { vendorId: string };
   Onboarding: { step?: string } | undefined;
