@@ -1,10 +1,11 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { serveChat } from "./chat/events";
 import type { Context } from "./context";
+import { createRelay } from "./db/relay";
 import { createApp } from "./http/app";
 import type { Handlers } from "./http/handler";
+import { createListener, drain } from "./http/listener";
 import { createRateLimiter, noLimits } from "./http/rateLimits";
 import { dueWork } from "./jobs/dueWork";
 import { createRunner, type DueWork, type Runner } from "./jobs/runner";
@@ -21,17 +22,22 @@ export interface ServerParts extends Omit<Context, "db" | "io" | "limit"> {
 /** Listens, and owns the database from here on. Due work starts with `runner.start()`. */
 export async function listen({ extraHandlers, extraWork = [], ...parts }: ServerParts) {
   const { database, settings, log } = parts;
+  // Apps that may have missed an event are made to connect again, which makes them catch up.
+  const relay =
+    database.pool &&
+    createRelay(database.pool, () => ctx.io.of("/").sockets.forEach(({ conn }) => conn.close()));
   const ctx: Context = {
     ...parts,
     db: database.db,
-    io: createSockets(database, log),
+    io: createSockets({ ...database, pool: relay?.pool }, log),
     limit: settings.rateLimits ? createRateLimiter(database) : noLimits,
   };
   const runner = createRunner(ctx, [...dueWork, ...extraWork]);
-  const http = createServer(createApp(ctx, { ...handlers, ...extraHandlers?.(runner) }));
+  const http = createListener(createApp(ctx, { ...handlers, ...extraHandlers?.(runner) }));
   ctx.io.attach(http);
   guardSockets(ctx);
   serveChat(ctx);
+  await relay?.listening;
   await once(http.listen(settings.port, settings.host), "listening");
 
   return {
@@ -39,7 +45,8 @@ export async function listen({ extraHandlers, extraWork = [], ...parts }: Server
     runner,
     port: (http.address() as AddressInfo).port,
     async close() {
-      await Promise.all([ctx.io.close(), runner.stop()]);
+      relay?.close();
+      await Promise.all([drain(http, ctx.io.close()), runner.stop()]);
       await database.close();
     },
   };

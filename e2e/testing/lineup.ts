@@ -43,6 +43,7 @@ export async function startLineup(args, settings = {}, options = undefined) {
     ...clientFor(url),
     url,
     port: new URL(url).port,
+    pid: child.pid,
     output,
     /** Sends a signal, and gives the exit code. */
     stop(signal = "SIGTERM") {

@@ -1,4 +1,3 @@
-import { setTimeout } from "node:timers";
 import { DrizzleQueryError } from "drizzle-orm";
 import { isOutage } from "@/server/db/outage";
 import { describeError } from "@/server/log";

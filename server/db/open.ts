@@ -6,7 +6,7 @@ import { openPostgres } from "./postgres";
 
 /** Opens the database that the settings name, and brings its schema up to date. */
 export async function openDatabase(
-  { databaseUrl, dataDir }: Settings,
+  { databaseUrl, dataDir }: Pick<Settings, "databaseUrl" | "dataDir">,
   log: Log,
 ): Promise<Database> {
   if (databaseUrl && databaseUrl !== "memory") return openPostgres(databaseUrl, log);

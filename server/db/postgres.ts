@@ -14,6 +14,9 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
     max: 16,
     connectionTimeoutMillis: 20_000,
     idleTimeoutMillis: 300_000,
+    // Notices a database that vanished without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   pool.on("error", (error) => log.warn(describeError(error), "lost a database connection"));
   // A connection that dies while checked out fails its query; unheard, it would also end the process.
