@@ -39,7 +39,10 @@ const drag = (translationX: number, translationY: number) =>
     fireGestureHandler(getByGestureTestId("viewer-drag"), [event, event, event]);
   });
 
-beforeEach(() => void renderScreen(Gallery));
+beforeEach(() => {
+  jest.useFakeTimers();
+  renderScreen(Gallery);
+});
 
 test("a tile opens the viewer at that item, with its caption", () => {
   expect(screen.getByText("1:05")).toBeOnTheScreen();
