@@ -1,27 +1,14 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 
-import { registerMediabunnyServer } from "@mediabunny/server";
-import {
-  ALL_FORMATS,
-  AudioSample,
-  AudioSampleSource,
-  BufferSource,
-  BufferTarget,
-  Input,
-  MovOutputFormat,
-  Mp4OutputFormat,
-  Output,
-  Quality,
-  VideoSample,
-  VideoSampleSource,
-  WebMOutputFormat,
-  type Rotation,
-  type VideoCodec,
-} from "mediabunny";
+import type { Rotation, VideoCodec } from "mediabunny";
 import sharp from "sharp";
 
-registerMediabunnyServer({ hardwareContext: null });
+/** Loaded on use: the codecs are large, and Playwright's require() cannot load them. */
+async function videoLibrary() {
+  (await import("@mediabunny/server")).registerMediabunnyServer({ hardwareContext: null });
+  return import("mediabunny");
+}
 
 /** Written into samples as their location, to be searched for in what is served. */
 export const LOCATION_MARK = "+32.8567-117.2567/";
@@ -53,16 +40,20 @@ interface ClipOptions {
 /** A 128 × 72 clip at two frames a second, red on the left and blue on the right. */
 export async function sampleClip(options: ClipOptions = {}): Promise<Buffer> {
   const { seconds = 2, codec = "avc", container = "mp4", rotation = 0, sound = false } = options;
+  const bunny = await videoLibrary();
   const fastStart = options.indexFirst ? "in-memory" : false;
   const format = {
-    mp4: new Mp4OutputFormat({ fastStart }),
-    mov: new MovOutputFormat({ fastStart }),
-    webm: new WebMOutputFormat(),
+    mp4: new bunny.Mp4OutputFormat({ fastStart }),
+    mov: new bunny.MovOutputFormat({ fastStart }),
+    webm: new bunny.WebMOutputFormat(),
   }[container];
-  const output = new Output({ format, target: new BufferTarget() });
-  const quality = new Quality({ bitrate: 96_000 });
-  const video = new VideoSampleSource({ codec, quality });
-  const audio = new AudioSampleSource({ codec: container === "webm" ? "opus" : "aac", quality });
+  const output = new bunny.Output({ format, target: new bunny.BufferTarget() });
+  const quality = new bunny.Quality({ bitrate: 96_000 });
+  const video = new bunny.VideoSampleSource({ codec, quality });
+  const audio = new bunny.AudioSampleSource({
+    codec: container === "webm" ? "opus" : "aac",
+    quality,
+  });
   output.addVideoTrack(video, { rotation, frameRate: 2 });
   if (sound) output.addAudioTrack(audio);
   output.setMetadataTags({ comment: LOCATION_MARK, raw: { "©xyz": LOCATION_MARK } });
@@ -74,12 +65,17 @@ export async function sampleClip(options: ClipOptions = {}): Promise<Buffer> {
     .raw()
     .toBuffer();
   for (let timestamp = 0; timestamp < seconds; timestamp += 0.5) {
-    const frame = new VideoSample(pixels, { format: "RGBA", ...size, timestamp, duration: 0.5 });
+    const frame = new bunny.VideoSample(pixels, {
+      format: "RGBA",
+      ...size,
+      timestamp,
+      duration: 0.5,
+    });
     await video.add(frame);
     frame.close();
     if (!sound) continue;
     const data = new Float32Array(24_000).map((_, index) => Math.sin(index / 20) / 10);
-    const tone = new AudioSample({
+    const tone = new bunny.AudioSample({
       data,
       format: "f32",
       numberOfChannels: 1,
@@ -94,7 +90,11 @@ export async function sampleClip(options: ClipOptions = {}): Promise<Buffer> {
 }
 
 export async function describeClip(bytes: Buffer) {
-  const input = new Input({ source: new BufferSource(bytes), formats: ALL_FORMATS });
+  const bunny = await videoLibrary();
+  const input = new bunny.Input({
+    source: new bunny.BufferSource(bytes),
+    formats: bunny.ALL_FORMATS,
+  });
   const video = (await input.getPrimaryVideoTrack())!;
   return {
     format: (await input.getFormat()).name,
