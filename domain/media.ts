@@ -15,6 +15,7 @@ export const mediaLimitsHint = `Photos can be up to ${mediaLimits.photoBytes / M
 export const mediaRefusals = {
   empty_file: "That file is empty.",
   unsupported_media: "Choose a JPEG, PNG, WebP or HEIC photo, or an MP4, MOV or WebM video.",
+  unsupported_codec: "That video's encoding isn't supported. Export it as H.264 or HEVC.",
   broken_media: "That file is damaged or incomplete, so it can't be opened.",
   photo_too_large: `Photos can be up to ${mediaLimits.photoBytes / MIB} MB.`,
   too_many_pixels: `Photos can be up to ${mediaLimits.photoPixels / 1e6} megapixels.`,

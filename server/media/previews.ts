@@ -11,7 +11,8 @@ export const MAX_THUMB_BYTES = 40_000;
 
 // Tried in turn until one fits. The last fits even pure noise.
 const thumbSteps = [
-  { edge: 720, quality: 72 },
+  { edge: 720, quality: 84 },
+  { edge: 720, quality: 68 },
   { edge: 640, quality: 58 },
   { edge: 540, quality: 48 },
   { edge: 420, quality: 42 },

@@ -11,6 +11,7 @@ import { serveFile } from "./serve";
 const statuses: Record<MediaRefusal, number> = {
   empty_file: 415,
   unsupported_media: 415,
+  unsupported_codec: 415,
   broken_media: 415,
   photo_too_large: 413,
   too_many_pixels: 413,

@@ -43,7 +43,7 @@ async function reading<T>(file: string, use: (track: InputVideoTrack) => Promise
   try {
     const track = await input.getPrimaryVideoTrack();
     if (!track) throw new MediaRefused("broken_media");
-    if (!(await track.canDecode())) throw new MediaRefused("unsupported_media");
+    if (!(await track.canDecode())) throw new MediaRefused("unsupported_codec");
     return await use(track);
   } finally {
     input.dispose();
@@ -71,7 +71,7 @@ async function writeMp4(track: InputVideoTrack, file: string, video: ConversionV
     video,
     audio: { codec: "aac" },
   });
-  if (!conversion.utilizedTracks.includes(track)) throw new MediaRefused("unsupported_media");
+  if (!conversion.utilizedTracks.includes(track)) throw new MediaRefused("unsupported_codec");
   await conversion.execute();
 }
 
