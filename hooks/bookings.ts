@@ -65,7 +65,7 @@ export const useBookingWrite = <Input = void>(
   { inlineError = false } = {},
 ) =>
   useWrite(write, {
-    topics: ["bookings", "slots"],
+    topics: ["bookings", "slots", "vendors"],
     inlineError,
     onSuccess: (booking) => queryClient.setQueryData(detailKey(booking.id), booking),
   });

@@ -39,3 +39,11 @@ export function stopwatchLabel(ms: number): string {
 /** The person on the other side. */
 export const peerOf = (booking: Booking, viewer: Role | null) =>
   viewer === "vendor" ? booking.surfer : booking.vendor;
+
+/** One session in full, or a series by its first and last days. Null until a start is chosen. */
+export function planLabel(starts: readonly number[], durationMin: number): string | null {
+  const [first, last] = [starts[0], starts.at(-1)];
+  if (first === undefined || last === undefined) return null;
+  if (starts.length === 1) return sessionLabel({ startAt: first, durationMin });
+  return `${counted(starts.length, "lesson")}, ${dayLabel(first)} to ${dayLabel(last)}`;
+}

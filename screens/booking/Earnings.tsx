@@ -1,9 +1,104 @@
-import { Page, Text } from "@/components/ui";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import { payoutWords } from "@/components/booking/Receipt";
+import { Avatar, PagedList, Row, RowGroup, Skeleton, Tap, Text } from "@/components/ui";
+import { radius, space } from "@/constants/theme";
+import { SETTLE_AFTER } from "@/domain/lifecycle/deadlines";
+import { dollars, shortDollars } from "@/domain/money";
+import { HOUR } from "@/domain/time";
+import { dayLabel } from "@/domain/wording";
+import { type EarningsSegment, useEarnings } from "@/hooks/bookings";
+import { makeStyles } from "@/hooks/theme";
+
+const tiles = {
+  upcoming: { label: "Upcoming", about: "Sessions that are confirmed and still to be completed." },
+  owed: {
+    label: "Owed",
+    about: `Earned, and paid out ${SETTLE_AFTER / HOUR} h after each session.`,
+  },
+  paid: { label: "Paid", about: "Sent to your payout account." },
+} satisfies Record<EarningsSegment, { label: string; about: string }>;
 
 export function Earnings() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [segment, setSegment] = useState<EarningsSegment>("upcoming");
+  const list = useEarnings(segment);
+  const opening = useEarnings("upcoming");
+  const totals = (list.firstPage ?? opening.firstPage)?.totals;
+
+  function renderTile(name: EarningsSegment) {
+    const chosen = name === segment;
+    return (
+      <Tap
+        key={name}
+        role="tab"
+        aria-selected={chosen}
+        onPress={() => setSegment(name)}
+        style={[styles.tile, chosen && styles.chosen]}
+      >
+        <Text variant="smallStrong" color={chosen ? "onGold" : "muted"}>
+          {tiles[name].label}
+        </Text>
+        {totals ? (
+          <Text
+            variant="bodyStrong"
+            color={chosen ? "onGold" : "text"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {shortDollars(totals[`${name}Cents`])}
+          </Text>
+        ) : (
+          <Skeleton width={56} height={22} />
+        )}
+      </Tap>
+    );
+  }
+
   return (
-    <Page>
-      <Text>Earnings</Text>
-    </Page>
+    <PagedList
+      list={list}
+      gap={space.sm}
+      empty={{ icon: "dollar-sign", title: `Nothing ${segment} yet` }}
+      header={
+        <>
+          <View role="tablist" style={styles.tiles}>
+            {(["upcoming", "owed", "paid"] as const).map(renderTile)}
+          </View>
+          <Text variant="caption" color="muted">
+            {tiles[segment].about}
+          </Text>
+        </>
+      }
+      renderItem={(booking) => (
+        <RowGroup>
+          <Row
+            leading={<Avatar name={booking.surfer.displayName} url={booking.surfer.avatarUrl} />}
+            title={booking.surfer.displayName}
+            subtitle={`${dayLabel(booking.startAt)} · ${segment === "owed" ? payoutWords(booking) : booking.beachName}`}
+            trailing={<Text variant="bodyStrong">{dollars(booking.receipt.payoutCents)}</Text>}
+            onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
+          />
+        </RowGroup>
+      )}
+    />
   );
 }
+
+const useStyles = makeStyles((palette) => ({
+  tiles: { flexDirection: "row", gap: space.sm },
+  tile: {
+    flex: 1,
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.md,
+    alignItems: "center",
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  chosen: { borderColor: palette.gold, backgroundColor: palette.gold },
+}));
