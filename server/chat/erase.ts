@@ -5,7 +5,7 @@ import { blocks } from "@/server/db/schema/users";
 import { detachMedia } from "@/server/media/attach";
 
 /** The messages keep their places, so that a thread's numbering stays whole. */
-async function erase(tx: Tx, inThreads: SQL | undefined, which: SQL) {
+async function erase(tx: Tx, inThreads: SQL | undefined, which: SQL | undefined) {
   const pairs = await tx.db
     .select({ surferId: threads.surferId, vendorId: threads.vendorId })
     .from(threads)
@@ -26,11 +26,13 @@ async function erase(tx: Tx, inThreads: SQL | undefined, which: SQL) {
   tx.changed(pairs.flatMap(Object.values), "threads", "blocks");
 }
 
-/** Erases one message's text and picture. */
-export function eraseMessage(tx: Tx, messageId: string) {
-  const isIt = eq(messages.id, messageId);
-  const itsThread = tx.db.select({ id: messages.threadId }).from(messages).where(isIt);
-  return erase(tx, inArray(threads.id, itsThread), isIt);
+/** Erases the text and picture of one message, or of all that a person sent in a thread. */
+export function eraseMessages(
+  tx: Tx,
+  { threadId, senderId, messageId }: { threadId: string; senderId: string; messageId?: string },
+) {
+  const isIt = messageId ? eq(messages.id, messageId) : undefined;
+  return erase(tx, eq(threads.id, threadId), and(eq(messages.senderId, senderId), isIt));
 }
 
 /**

@@ -1,23 +1,16 @@
 import { type Message, MessageRead, MessageSend, Typing } from "@/domain/wire/chat";
-import { Id } from "@/domain/wire/common";
 import type { EventError } from "@/domain/wire/events";
 import { authenticate, bearerOf } from "@/server/auth/tokens";
 import { type Context, transact } from "@/server/context";
 import { badField, parse, Refusal, toRefusal } from "@/server/http/refusals";
 import { userRoom, type UserSocket } from "@/server/live/sockets";
+import { mediaIdIn } from "@/server/media/links";
 import { storeMessage } from "./messages";
 import { markRead } from "./reading";
 import { type Member, memberOf, requireOpen } from "./threads";
 import { toMessage } from "./views";
 
 const MAX_WAITING_EVENTS = 2000;
-
-/** Only the id is read. Its owner may send an upload whose link has expired. */
-function mediaIdIn(imageUrl: string) {
-  const { data } = Id.safeParse(/^(?:https?:\/\/[^/]+)?\/media\/([^/]+)\//.exec(imageUrl)?.[1]);
-  if (!data) throw badField("imageUrl", "Use the url of a picture that you uploaded.");
-  return data;
-}
 
 /** The id to acknowledge, as the sender wrote it, however bad the rest is. */
 function idIn(payload: unknown) {
@@ -51,6 +44,8 @@ function serveSocket(ctx: Context, socket: UserSocket) {
   async function send(payload: unknown): Promise<Message> {
     const { id, threadId, body, imageUrl } = parse(MessageSend, payload);
     const mediaId = imageUrl ? mediaIdIn(imageUrl) : undefined;
+    if (imageUrl && !mediaId)
+      throw badField("imageUrl", "Use the url of a picture that you uploaded.");
     return inTurn(async ({ id: senderId }) => {
       await ctx.limit("messages", senderId);
       const { row, picture, peerId, isNew } = await transact(ctx, (tx) =>

@@ -1,15 +1,16 @@
-import { and, eq, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { closureOf } from "@/domain/chat";
 import type { Party } from "@/domain/lifecycle/state";
 import { iso } from "@/domain/time";
 import type { Message, Thread } from "@/domain/wire/chat";
+import { hasBlocked } from "@/server/auth/blocks";
 import { toPerson } from "@/server/auth/people";
 import type { Context } from "@/server/context";
 import type { Db } from "@/server/db/database";
 import { bookings } from "@/server/db/schema/bookings";
 import { type MessageRow, messages, threads } from "@/server/db/schema/chat";
 import { media } from "@/server/db/schema/media";
-import { blocks, users } from "@/server/db/schema/users";
+import { users } from "@/server/db/schema/users";
 import { vendors } from "@/server/db/schema/vendors";
 import { type Showable, signedView } from "@/server/media/links";
 import { OTHER } from "./sides";
@@ -38,10 +39,6 @@ export function toMessage(ctx: Context, row: MessageRow, picture: Showable | nul
     readAt: row.readAt === null ? null : iso(row.readAt),
   };
 }
-
-const hasBlocked = (blocker: SQLWrapper, blocked: SQLWrapper) =>
-  sql<boolean>`exists (select from ${blocks}
-    where ${blocks.blockerId} = ${blocker} and ${blocks.blockedId} = ${blocked})`;
 
 /** Needs `users` joined as the other side, and `vendors`. */
 export const standingOf = (side: Party) => ({
