@@ -11,6 +11,7 @@ import { paymentHandlers } from "./payments/routes";
 import { deletionHandlers } from "./privacy/deletion";
 import { legalHandlers } from "./privacy/legal";
 import { gridHandlers } from "./vendors/grid";
+import { vendorHandlers } from "./vendors/routes";
 import { slotHandlers } from "./vendors/slots";
 
 /** The routes that both modes serve. */
@@ -20,6 +21,7 @@ export const handlers: Handlers = {
   ...beachHandlers,
   ...gridHandlers,
   ...slotHandlers,
+  ...vendorHandlers,
   ...bookingHandlers,
   ...mediaHandlers,
   ...blockHandlers,
