@@ -29,6 +29,9 @@ const light = {
   sea: "#CFE3EC",
   land: "#F4EFE3",
   shore: "#B5C9D2",
+  /** The hours of a schedule's day. */
+  daylight: "#F0F0F0",
+  night: "#B9BEC9",
 };
 
 export type Palette = typeof light;
@@ -51,6 +54,8 @@ const dark: Palette = {
   sea: "#0B1D28",
   land: "#232220",
   shore: "#3C4A52",
+  daylight: "#48484A",
+  night: "#08080A",
 };
 
 export const palettes = { light, dark };

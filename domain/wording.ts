@@ -22,6 +22,9 @@ export const longDayLabel = (moment: Moment | LocalDate) => local(moment).toForm
 /** `Sat, Jan 9 at 9:30 AM` */
 export const whenLabel = (moment: Moment) => local(moment).toFormat("ccc, LLL d 'at' h:mm a");
 
+/** `January 2027` */
+export const monthLabel = (moment: Moment) => local(moment).toFormat("LLLL yyyy");
+
 /** `45 min`, `2 h`, `1 h 30 min` */
 export function durationLabel(minutes: number): string {
   const hours = Math.floor(minutes / 60);

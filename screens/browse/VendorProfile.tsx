@@ -1,9 +1,110 @@
-import { Page, Text } from "@/components/ui";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyState, ErrorState, Notice, Page, Skeleton } from "@/components/ui";
+import { About } from "@/components/vendor/profile/About";
+import { Actions } from "@/components/vendor/profile/Actions";
+import { Hero, HERO_HEIGHT } from "@/components/vendor/profile/Hero";
+import { OpeningStrip } from "@/components/vendor/profile/OpeningStrip";
+import { Portfolio, PortfolioSkeleton } from "@/components/vendor/profile/Portfolio";
+import { type ProfileTab, ProfileTabs } from "@/components/vendor/profile/ProfileTabs";
+import { Reviews } from "@/components/vendor/profile/Reviews";
+import { Stats } from "@/components/vendor/profile/Stats";
+import { TopBar } from "@/components/vendor/profile/TopBar";
+import { space } from "@/constants/theme";
+import { useOnline } from "@/hooks/connection";
+import { useReport } from "@/hooks/reports";
+import { useMe } from "@/hooks/session";
+import { cachedVendorCard } from "@/hooks/vendorGrid";
+import { shareProfile, useVendorProfile } from "@/hooks/vendorProfile";
+import type { ScreenProps } from "@/types/routes";
+import { ApiError } from "@/utils/errors";
 
-export function VendorProfile() {
+// How far the page scrolls before the name on the cover goes under the bar.
+const NAME_HIDDEN_AT = HERO_HEIGHT - 170;
+
+export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile">) {
+  const { vendorId } = route.params;
+  const me = useMe();
+  const online = useOnline();
+  const report = useReport();
+  const { data: profile, error, refetch } = useVendorProfile(vendorId);
+  const [tab, setTab] = useState<ProfileTab>("Portfolio");
+  const [overCover, setOverCover] = useState(true);
+
+  const vendor = profile ?? cachedVendorCard(vendorId);
+  const gone = error instanceof ApiError && error.status === 404;
+  const failure = error && <ErrorState error={error} onRetry={refetch} />;
+
+  if (gone || (!vendor && failure)) {
+    return (
+      <View style={styles.screen}>
+        <TopBar overCover={false} />
+        <Page contentContainerStyle={styles.centred}>
+          {gone ? (
+            <EmptyState
+              icon="user-x"
+              title="This profile isn't available"
+              message="The vendor may have paused their profile, or the link may be wrong."
+              action={{ label: "Go back", onPress: () => navigation.goBack() }}
+            />
+          ) : (
+            failure
+          )}
+        </Page>
+      </View>
+    );
+  }
+
+  const surfer = me.role === "surfer";
+  const own = me.id === vendorId;
+  const reportable = !own && me.role !== "admin";
+
   return (
-    <Page>
-      <Text>VendorProfile</Text>
-    </Page>
+    <View style={styles.screen}>
+      <TopBar
+        title={vendor?.displayName}
+        overCover={overCover}
+        onShare={vendor && profile?.visible !== false ? () => shareProfile(vendor) : undefined}
+        onReport={reportable ? () => report({ kind: "profile", refId: vendorId }) : undefined}
+      />
+      <Page
+        bleed
+        onRefresh={refetch}
+        onScroll={({ nativeEvent }) => setOverCover(nativeEvent.contentOffset.y < NAME_HIDDEN_AT)}
+        footer={vendor && (surfer || own) && <Actions vendor={vendor} preview={own} />}
+      >
+        {vendor ? <Hero vendor={vendor} /> : <Skeleton height={HERO_HEIGHT} style={styles.cover} />}
+        {(profile || !error) && (
+          <OpeningStrip
+            profile={profile}
+            onBook={
+              surfer && online
+                ? (opening) => navigation.navigate("Book", { vendorId, ...opening })
+                : undefined
+            }
+          />
+        )}
+        {vendor && <Stats vendor={vendor} />}
+        <ProfileTabs value={tab} onChange={setTab} />
+        {!profile && (failure ?? <PortfolioSkeleton />)}
+        {profile && tab === "Portfolio" && (
+          <Portfolio items={profile.portfolio} reportable={reportable} />
+        )}
+        {profile && tab === "About" && <About profile={profile} />}
+        {profile && tab === "Reviews" && <Reviews vendorId={vendorId} />}
+        {vendor?.isSample && (
+          <View style={styles.sample}>
+            <Notice message="A sample vendor, made for this demo. The pictures and reviews are generated." />
+          </View>
+        )}
+      </Page>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  centred: { justifyContent: "center" },
+  cover: { borderRadius: 0 },
+  sample: { padding: space.md, paddingBottom: 0 },
+});

@@ -1,9 +1,13 @@
-import { Page, Text } from "@/components/ui";
+import { FORMS } from "@/components/vendor/forms";
+import { WithOwnProfile } from "@/components/vendor/WithOwnProfile";
+import { PROFILE_PARTS } from "@/domain/completeness";
+import type { ScreenProps } from "@/types/routes";
 
-export function EditProfile() {
+export function EditProfile({ navigation, route }: ScreenProps<"EditProfile">) {
+  const Form = FORMS[PROFILE_PARTS.find((part) => part === route.params.section) ?? "type"];
   return (
-    <Page>
-      <Text>EditProfile</Text>
-    </Page>
+    <WithOwnProfile>
+      {(profile) => <Form profile={profile} flow={{ onDone: () => navigation.goBack() }} />}
+    </WithOwnProfile>
   );
 }

@@ -1,9 +1,43 @@
-import { Page, Text } from "@/components/ui";
+import { useState } from "react";
+import { OfflineNotice, Page, Segments, Text } from "@/components/ui";
+import { Blackouts } from "@/components/vendor/schedule/Blackouts";
+import { BookingRules } from "@/components/vendor/schedule/BookingRules";
+import { Conflicts } from "@/components/vendor/schedule/Conflicts";
+import { WeeklyHours } from "@/components/vendor/schedule/WeeklyHours";
+import { WithOwnProfile } from "@/components/vendor/WithOwnProfile";
+
+const PANES = [
+  { value: "hours", label: "Hours" },
+  { value: "blackouts", label: "Days off" },
+  { value: "requests", label: "Requests" },
+] as const;
 
 export function Schedule() {
+  const [pane, setPane] = useState<(typeof PANES)[number]["value"]>("hours");
+  const header = <Segments options={PANES} value={pane} onChange={setPane} />;
   return (
-    <Page>
-      <Text>Schedule</Text>
-    </Page>
+    <WithOwnProfile>
+      {(profile, refresh) => (
+        <Page header={header} onRefresh={refresh}>
+          <OfflineNotice to="change your schedule" />
+          {pane === "hours" && (
+            <>
+              <Conflicts conflicts={profile.conflicts} />
+              <WeeklyHours profile={profile} />
+              <Text variant="small" color="muted" align="center">
+                All times are San Diego's.
+              </Text>
+            </>
+          )}
+          {pane === "blackouts" && (
+            <>
+              <Blackouts profile={profile} />
+              <Conflicts conflicts={profile.conflicts} />
+            </>
+          )}
+          {pane === "requests" && <BookingRules profile={profile} />}
+        </Page>
+      )}
+    </WithOwnProfile>
   );
 }

@@ -1,0 +1,19 @@
+import { Blackouts } from "../schedule/Blackouts";
+import { Conflicts } from "../schedule/Conflicts";
+import { WeeklyHours } from "../schedule/WeeklyHours";
+import { FormPage, type FormProps } from "./FormPage";
+
+export function HoursForm({ profile, flow }: FormProps) {
+  return (
+    <FormPage
+      flow={flow}
+      title="When are you free?"
+      hint="Start from a shortcut, or tap a day. Times are San Diego's."
+      missing={profile.missing.includes("availability")}
+    >
+      <WeeklyHours profile={profile} />
+      <Blackouts profile={profile} />
+      <Conflicts conflicts={profile.conflicts} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,51 @@
+import { Button, Notice, Row, RowGroup } from "@/components/ui";
+import { useConnectPayouts } from "@/hooks/ownProfile";
+import { FormPage, type FormProps } from "./FormPage";
+
+export function PayoutsForm({ profile, flow }: FormProps) {
+  const connect = useConnectPayouts();
+  const { payoutsEnabled, payoutsStarted } = profile;
+  const label = payoutsEnabled ? "Manage payout account" : "Connect payouts";
+
+  return (
+    <FormPage
+      flow={flow}
+      title="Get paid"
+      hint="Our payment processor sends your earnings to your account."
+      missing={!payoutsEnabled}
+    >
+      <RowGroup>
+        <Row
+          icon="shield"
+          title="Paid before you paddle out"
+          subtitle="The surfer's card is charged when you accept."
+        />
+        <Row
+          icon="calendar"
+          title="Yours 72 hours after"
+          subtitle="Your full rate is paid out three days after a completed session."
+        />
+        <Row
+          icon="lock"
+          title="Private"
+          subtitle="Your bank details go to the processor. Lineup never sees them."
+        />
+      </RowGroup>
+      {payoutsEnabled && <Notice tone="success" message="Payouts are connected." />}
+      {payoutsStarted && !payoutsEnabled && (
+        <Notice
+          icon="clock"
+          message="Your set-up isn't finished yet. This page updates when the processor confirms it."
+        />
+      )}
+      <Button
+        needsNetwork
+        label={label}
+        variant={payoutsEnabled ? "secondary" : "primary"}
+        icon="external-link"
+        loading={connect.isPending}
+        onPress={() => connect.mutate()}
+      />
+    </FormPage>
+  );
+}
