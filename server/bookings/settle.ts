@@ -53,10 +53,12 @@ export async function settle(
   operations: OperationRow[],
   maybeSent = false,
 ): Promise<void> {
-  await Promise.all(
+  const results = await Promise.allSettled(
     operations.map(async (operation) => {
       const outcome = await decide(ctx, operation, maybeSent);
       if (outcome) await settle(ctx, await transact(ctx, (tx) => record(tx, operation, outcome)));
     }),
   );
+  // Only now, so that no sibling is still at work after the caller has moved on.
+  for (const result of results) if (result.status === "rejected") throw result.reason;
 }

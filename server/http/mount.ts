@@ -8,6 +8,7 @@ import { authenticate, bearerOf } from "@/server/auth/tokens";
 import type { Context } from "@/server/context";
 import type { Handlers } from "./handler";
 import { forbidden, notFound, parse } from "./refusals";
+import { isLocalCaller } from "./security";
 
 const ROLES_ALLOWED: Partial<Record<Access, { roles: Role[]; who: string }>> = {
   member: { roles: ["surfer", "vendor"], who: "surfers and vendors" },
@@ -16,12 +17,10 @@ const ROLES_ALLOWED: Partial<Record<Access, { roles: Role[]; who: string }>> = {
   admin: { roles: ["admin"], who: "admins" },
 };
 
-const LOOPBACK = /^(::1|(::ffff:)?127\.\d+\.\d+\.\d+)$/;
-
 async function admit(ctx: Context, access: Access, req: Request) {
   if (access === "public") return undefined;
   if (access === "loopback") {
-    if (!LOOPBACK.test(req.socket.remoteAddress ?? "")) throw notFound("page");
+    if (!isLocalCaller(req)) throw notFound("page");
     return undefined;
   }
   const caller = await authenticate(ctx, bearerOf(req.headers.authorization));

@@ -10,7 +10,7 @@ import { describeError } from "@/server/log";
 export interface DueWork {
   name: string;
   everyMs: number;
-  run(ctx: Context): Promise<number>;
+  run(ctx: Context, stopping: AbortSignal): Promise<number>;
 }
 
 export function createRunner(ctx: Context, works: DueWork[]) {
@@ -23,7 +23,7 @@ export function createRunner(ctx: Context, works: DueWork[]) {
     const drain = () =>
       oneAtATime(async () => {
         let worked = false;
-        while (!signal.aborted && (await work.run(ctx)) > 0) worked = true;
+        while (!signal.aborted && (await work.run(ctx, signal)) > 0) worked = true;
         return worked;
       });
     return { work, drain };

@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from "node:timers";
 import type { Context } from "@/server/context";
 import { Refusal } from "@/server/http/refusals";
 
@@ -7,9 +6,9 @@ const PATIENCE_MS = 10_000;
 
 /** Gives up waiting for the processor. The call itself may still take effect. */
 export async function withinTime<Result>(call: () => Promise<Result>): Promise<Result> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeUp = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new Error("The processor timed out")), PATIENCE_MS).unref();
+    timer = setTimeout(() => reject(new Error("The processor timed out")), PATIENCE_MS);
   });
   try {
     return await Promise.race([call(), timeUp]);

@@ -4,7 +4,11 @@ import { addDays, type CalendarDay, dateOf, dayOn, HOUR, iso, MINUTE } from "@/d
 import type { Conditions } from "@/domain/wire/beaches";
 import station from "./la-jolla.json";
 
-const predictor = createTidePredictor(station.constituents, { offset: station.mslAboveMllw });
+const predictor = createTidePredictor(station.constituents, {
+  offset: station.mslAboveMllw,
+  // The default drops a faint high but keeps its low, which leaves two lows in a row.
+  prominenceThreshold: 0,
+});
 const toFeet = (metres: number) => Math.round(metres / 0.03048) / 10 + 0;
 
 type Tides = Pick<Conditions, "tides" | "curve">;
