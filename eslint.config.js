@@ -27,7 +27,10 @@ const forbid = (folder, ...patterns) => ({
 
 module.exports = defineConfig([
   { ignores: ["dist", ".data", ".expo", "test-results", "playwright-report"] },
-  expo,
+  // Expo's TypeScript block names .ts and .tsx only.
+  expo.map((block) =>
+    block.files?.includes("**/*.tsx") ? { ...block, files: [...block.files, "**/*.mts"] } : block,
+  ),
   prettier,
   {
     files: ["**/*.{ts,tsx,mts}"],
