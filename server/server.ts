@@ -11,6 +11,7 @@ import { dueWork } from "./jobs/dueWork";
 import { createRunner, type DueWork, type Runner } from "./jobs/runner";
 import { guardSockets } from "./live/handshake";
 import { createSockets } from "./live/sockets";
+import { recoverPayments } from "./payments/operations";
 import { handlers } from "./routes";
 
 /** What a mode supplies. The rest of the server is the same in both. */
@@ -37,6 +38,7 @@ export async function listen({ extraHandlers, extraWork = [], ...parts }: Server
   ctx.io.attach(http);
   guardSockets(ctx);
   serveChat(ctx);
+  await recoverPayments(ctx);
   await relay?.listening;
   await once(http.listen(settings.port, settings.host), "listening");
 
