@@ -7,8 +7,10 @@ export const useBlockedPeople = () =>
     fetchPage: (cursor) => api("GET /blocks", { query: { cursor } }),
   });
 
+/** For a dialog, which shows the failure itself. */
 export const useBlock = () =>
   useWrite((userId: string) => api("PUT /blocks/:userId", { params: { userId } }), {
+    inlineError: true,
     topics: ["blocks", "threads", "bookings"],
   });
 

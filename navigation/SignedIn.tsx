@@ -1,5 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { useLiveChat } from "@/hooks/chat";
 import { useReminders } from "@/hooks/reminders";
 import { useFreshUser } from "@/hooks/session";
 import { useScheme } from "@/hooks/theme";
@@ -21,6 +22,7 @@ export function SignedIn({ newVendor }: { newVendor: boolean }) {
   const [ready, setReady] = useState(false);
   useFreshUser();
   useReminders();
+  useLiveChat();
   useEffect(() => goLive(), []);
 
   return (

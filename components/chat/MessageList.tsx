@@ -1,0 +1,131 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from "react";
+import { FlatList, Platform, StyleSheet, View } from "react-native";
+import { Button, Spinner } from "@/components/ui";
+import { space } from "@/constants/theme";
+import type { Thread } from "@/domain/wire/chat";
+import { useToday } from "@/hooks/clock";
+import { type Messages, useReading } from "@/hooks/thread";
+import { wholeUpTo } from "@/services/chat/history";
+import { serverNow } from "@/services/serverClock";
+import { useChat } from "@/stores/chat";
+import { dayHeading } from "@/utils/chatWords";
+import { Bubble } from "./Bubble";
+import { LatestPill, Separator, TypingDots } from "./ListMarks";
+import { MessageOptions } from "./MessageOptions";
+import { toRows } from "./rows";
+import { ThreadPictures } from "./ThreadPictures";
+import { useThreadScroll } from "./useThreadScroll";
+
+export interface MessageListHandle {
+  showLatest(): void;
+}
+
+interface Props {
+  thread: Thread;
+  messages: Messages;
+  ref: Ref<MessageListHandle>;
+}
+
+/**
+ * Drawn upside down, so that older pages and the keyboard move nothing. For the same reason,
+ * what arrives while the reader is scrolled away is held back until they return.
+ */
+export function MessageList({ thread, messages, ref }: Props) {
+  const { stored, outgoing } = messages;
+  const { peer } = thread;
+  const today = useToday();
+  const typing = useChat((chat) => !!chat.typing[thread.id]);
+  const [opened] = useState(() => ({ readSeq: thread.readSeq, at: serverNow() }));
+  const [optionsFor, setOptionsFor] = useState<string>();
+  const [pictureOpen, setPictureOpen] = useState<string>();
+  const scroll = useThreadScroll({ seq: stored.at(-1)?.seq ?? 0, typing });
+  const { leftAt, showLatest } = scroll;
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  const received = stored.filter(({ senderId }) => senderId === peer.id);
+  const firstUnread = received.find(({ seq }) => seq > opened.readSeq);
+  const wasWaiting = firstUnread && Date.parse(firstUnread.sentAt) <= opened.at;
+  const firstUnreadId = wasWaiting ? firstUnread.id : undefined;
+  const shown = stored.filter(
+    ({ seq, senderId }) => !leftAt || seq <= leftAt.seq || senderId !== peer.id,
+  );
+  const rows = toRows({ thread, stored: shown, outgoing, firstUnreadId }).reverse();
+
+  // Reading a message reads all before it, so none counts while an earlier one is missing.
+  const seenUpTo = Math.min(scroll.visibleSeq, wholeUpTo(shown));
+  useReading(
+    thread,
+    received.findLast(({ seq }) => seq <= seenUpTo),
+  );
+
+  const showFirstUnread = useEffectEvent(() => {
+    const index = rows.findIndex((row) => row.firstUnread);
+    if (index > 0 && !leftAt) scroll.showAtTop(index);
+  });
+  useEffect(() => showFirstUnread(), [firstUnreadId]);
+
+  return (
+    <View style={styles.frame}>
+      <FlatList
+        {...scroll.listProps}
+        inverted
+        testID="messages"
+        role="group"
+        aria-label={`Messages with ${peer.displayName}`}
+        tabIndex={0}
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => (
+          <View>
+            {item.day && <Separator label={dayHeading(item.day, today)} />}
+            {item.firstUnread && <Separator gold label="Unread" />}
+            <Bubble
+              row={item}
+              peerName={peer.displayName}
+              onOptions={setOptionsFor}
+              onOpenPicture={setPictureOpen}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          (leftAt?.typing ?? typing) ? <TypingDots name={peer.displayName} /> : null
+        }
+        ListFooterComponent={messages.hasOlder ? <Older messages={messages} /> : null}
+        onEndReached={messages.loadOlder}
+        onEndReachedThreshold={1}
+        initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
+        // A browser would count every scroll, ours included, as a drag.
+        keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}
+        contentContainerStyle={styles.content}
+      />
+      {leftAt && (
+        <LatestPill
+          unread={received.filter(({ seq }) => seq > thread.readSeq).length}
+          onPress={showLatest}
+        />
+      )}
+      <MessageOptions
+        row={rows.find(({ id }) => id === optionsFor)}
+        onClose={() => setOptionsFor(undefined)}
+      />
+      <ThreadPictures rows={rows} openId={pictureOpen} onClose={() => setPictureOpen(undefined)} />
+    </View>
+  );
+}
+
+const Older = ({ messages }: { messages: Messages }) => (
+  <View style={styles.older}>
+    {messages.olderFailed ? (
+      <Button compact variant="plain" label="Load earlier messages" onPress={messages.loadOlder} />
+    ) : (
+      <Spinner />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  older: { minHeight: 56, justifyContent: "center" },
+});

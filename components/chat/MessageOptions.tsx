@@ -1,0 +1,53 @@
+import { setStringAsync } from "expo-clipboard";
+import { Notice, Row, RowGroup, Sheet } from "@/components/ui";
+import { useReport } from "@/hooks/reports";
+import { discardMessage, retryMessage } from "@/stores/chat";
+import { toast } from "@/stores/toast";
+import type { MessageRow } from "./rows";
+
+async function copy(text: string) {
+  if (await setStringAsync(text).catch(() => false)) toast("Copied");
+  else toast("That couldn't be copied.", "error");
+}
+
+/** What can be done with one message. Draws nothing without one. */
+export function MessageOptions({ row, onClose }: { row?: MessageRow; onClose: () => void }) {
+  const report = useReport();
+  if (!row) return null;
+  const { id, body, outgoing, delivery } = row;
+  // Once a message has gone out, the server may have it, and discarding could not take it back.
+  const discardable = outgoing?.failure || (outgoing?.hasPicture && !outgoing.imageUrl);
+  if (!discardable && delivery && body === "") return null;
+
+  const closing = (action: () => unknown) => () => {
+    onClose();
+    action();
+  };
+
+  return (
+    <Sheet visible title={outgoing?.failure ? "Not sent" : "Message"} onClose={onClose}>
+      {outgoing?.failure && <Notice tone="error" message={outgoing.failure} />}
+      <RowGroup>
+        {outgoing?.failure && (
+          <Row icon="refresh-cw" title="Try again" onPress={closing(() => retryMessage(id))} />
+        )}
+        {body !== "" && <Row icon="copy" title="Copy" onPress={closing(() => copy(body))} />}
+        {!delivery && (
+          <Row
+            icon="flag"
+            title="Report"
+            onPress={closing(() => report({ kind: "message", refId: id }))}
+          />
+        )}
+        {discardable && (
+          <Row
+            destructive
+            icon="trash-2"
+            title="Discard"
+            onPress={closing(() => discardMessage(id))}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}
