@@ -5,7 +5,7 @@ import { blocks } from "@/server/db/schema/users";
 import { detachMedia } from "@/server/media/attach";
 
 /** The messages keep their places, so that a thread's numbering stays whole. */
-async function erase(tx: Tx, inThreads: SQL | undefined, which: SQL | undefined) {
+async function erase(tx: Tx, inThreads: SQL | undefined, which: SQL) {
   const pairs = await tx.db
     .select({ surferId: threads.surferId, vendorId: threads.vendorId })
     .from(threads)
@@ -26,14 +26,16 @@ async function erase(tx: Tx, inThreads: SQL | undefined, which: SQL | undefined)
   tx.changed(pairs.flatMap(Object.values), "threads", "blocks");
 }
 
-/** Erases the text and picture of one message, or of all that a person sent in a thread. */
-export function eraseMessages(
-  tx: Tx,
-  { threadId, senderId, messageId }: { threadId: string; senderId: string; messageId?: string },
-) {
-  const isIt = messageId ? eq(messages.id, messageId) : undefined;
-  return erase(tx, eq(threads.id, threadId), and(eq(messages.senderId, senderId), isIt));
+/** Erases one message's text and picture. */
+export function eraseMessage(tx: Tx, messageId: string) {
+  const isIt = eq(messages.id, messageId);
+  const itsThread = tx.db.select({ id: messages.threadId }).from(messages).where(isIt);
+  return erase(tx, inArray(threads.id, itsThread), isIt);
 }
+
+/** Erases all that one person sent in a thread. */
+export const eraseMessages = (tx: Tx, sent: { threadId: string; senderId: string }) =>
+  erase(tx, eq(threads.id, sent.threadId), eq(messages.senderId, sent.senderId));
 
 /**
  * Erases the text and pictures that a person sent, and the blocks that name them. Call it before
