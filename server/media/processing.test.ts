@@ -12,6 +12,7 @@ import {
   colourAt,
   describeClip,
   LOCATION_MARK,
+  sampleCameraClip,
   sampleClip,
   sampleHeic,
   samplePhoto,
@@ -116,11 +117,12 @@ describe("videos", () => {
   });
 
   test.each([
-    ["hevc", "mov"],
-    ["vp9", "webm"],
-    ["vp8", "webm"],
-  ] as const)("%s in %s is converted to H.264 with AAC", async (codec, container) => {
-    const { result, folder, read } = await run(await sampleClip({ codec, container, sound: true }));
+    ["HEVC", () => sampleClip({ codec: "hevc", container: "mov", sound: true })],
+    ["VP9", () => sampleClip({ codec: "vp9", container: "webm", sound: true })],
+    ["VP8", () => sampleClip({ codec: "vp8", container: "webm", sound: true })],
+    ["10-bit H.264 with PCM sound", sampleCameraClip],
+  ])("%s is converted to plain H.264 with AAC", async (_, make) => {
+    const { result, folder, read } = await run(await make());
     expect(result.needsConversion).toBe(true);
     expect((await read("unconverted.mp4")).includes(LOCATION_MARK)).toBe(false);
 

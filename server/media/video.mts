@@ -1,8 +1,13 @@
 // An ES module, because @mediabunny/server cannot be loaded with require().
 import path from "node:path";
 
-import { registerMediabunnyServer } from "@mediabunny/server";
 import {
+  AvFrameAudioSampleResource,
+  registerMediabunnyServer,
+  toAvFrame,
+} from "@mediabunny/server";
+import {
+  AudioSample,
   Conversion,
   FilePathSource,
   FilePathTarget,
@@ -20,6 +25,7 @@ import {
   type ConversionVideoOptions,
   type InputVideoTrack,
 } from "mediabunny";
+import { Frame } from "node-av";
 import sharp from "sharp";
 
 import { fileNames } from "./layout";
@@ -58,6 +64,17 @@ async function secondsOf({ input }: InputVideoTrack): Promise<number> {
   return end - Math.max(0, await input.getFirstTimestamp());
 }
 
+/**
+ * Left to itself, the encoder copies raw sound into a buffer sized for the first sample, and a longer
+ * one (as in a camera's PCM track) overruns it. A sample that brings its own frame is not copied.
+ */
+async function inOwnFrame(sample: AudioSample): Promise<AudioSample> {
+  const frame = new Frame();
+  frame.alloc();
+  await toAvFrame(sample, frame);
+  return new AudioSample(new AvFrameAudioSampleResource(frame));
+}
+
 /** Writes the picture and sound alone, with the index first so that playback starts at once. */
 async function writeMp4(track: InputVideoTrack, file: string, video: ConversionVideoOptions) {
   const conversion = await Conversion.init({
@@ -69,7 +86,8 @@ async function writeMp4(track: InputVideoTrack, file: string, video: ConversionV
     tracks: "primary",
     tags: {},
     video,
-    audio: { codec: "aac" },
+    audio: async (sound) =>
+      (await sound.getCodec()) === "aac" ? {} : { codec: "aac", process: inOwnFrame },
   });
   if (!conversion.utilizedTracks.includes(track)) throw new MediaRefused("unsupported_codec");
   await conversion.execute();

@@ -28,6 +28,9 @@ export function samplePhoto({ width = 600, height = 400, orientation = 1 } = {})
 /** 96 × 64 of sRGB (200, 80, 40), stored in Display P3 with a location, as an iPhone would. */
 export const sampleHeic = () => readFile(path.join(__dirname, "display-p3.heic"));
 
+/** As a cinema camera records: 10-bit 4:2:2 H.264, with PCM sound in packets of uneven length. */
+export const sampleCameraClip = () => readFile(path.join(__dirname, "pcm-422.mov"));
+
 interface ClipOptions {
   seconds?: number;
   codec?: VideoCodec;
