@@ -3,7 +3,7 @@ import { existsSync, readdirSync, realpathSync } from "node:fs";
 import { chown, mkdtemp, rm } from "node:fs/promises";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
-import { dirname, join } from "node:path";
+import { delimiter, dirname, join } from "node:path";
 import { findProgram, quietly, run } from "./run.mjs";
 
 const DEBIAN_HOME = "/usr/lib/postgresql";
@@ -16,6 +16,9 @@ export function findPostgres() {
   const initdb = findProgram(["initdb"], folders);
   return initdb && dirname(realpathSync(initdb));
 }
+
+/** A PATH on which pg_dump and pg_restore are the server's own version. */
+export const pathWithPostgres = () => [findPostgres(), process.env.PATH].join(delimiter);
 
 async function freePort() {
   const server = createServer().listen(0, "127.0.0.1");
