@@ -26,6 +26,8 @@ export default defineConfig({
         "--disable-background-networking",
         "--disable-component-update",
         "--disable-sync",
+        // A name that is not localhost makes the page an insecure context, as it is on a LAN.
+        "--host-resolver-rules=MAP lineup.test 127.0.0.1",
       ],
     },
   },

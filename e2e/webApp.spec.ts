@@ -35,3 +35,16 @@ test("a wrong API path or a missing file is a JSON 404, even in a browser", asyn
     expect([reply.status(), (await reply.json()).error.code]).toEqual([404, "not_found"]);
   }
 });
+
+test.describe("over plain HTTP, as on a LAN", () => {
+  test.use({ seed: "sample" });
+
+  test("the app signs in and shows its pictures", async ({ demo, page }) => {
+    await page.goto(`http://lineup.test:${demo.port}`);
+    await page.getByRole("button", { name: "Sample account: Surfer" }).click();
+
+    const photo = page.getByTestId("vendor-card").first().locator('img[src*="/media/"]').first();
+    await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+    expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
+  });
+});

@@ -29,7 +29,7 @@ await main(async () => {
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => process.exit(0));
   const port = await startDemo();
   console.log("Put the phone on this computer's Wi-Fi, then scan the QR code below.\n");
-  companion([commandOf("expo"), "start", "--lan", ...process.argv.slice(2)], {
+  companion([commandOf("expo"), "start", ...process.argv.slice(2)], {
     stdio: "inherit",
     env: { EXPO_NO_TELEMETRY: "1", ...process.env, EXPO_PUBLIC_API_PORT: port },
   });
