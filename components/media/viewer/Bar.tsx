@@ -18,12 +18,12 @@ export function Bar({ edge, shown, children }: Props) {
   const safe = useSafeAreaInsets();
   const look =
     edge === "top"
-      ? { top: 0, paddingTop: safe.top + space.sm, paddingBottom: space.xxl }
+      ? { top: 0, paddingTop: safe.top + space.sm, paddingBottom: space.md }
       : { bottom: 0, paddingTop: space.huge, paddingBottom: safe.bottom + space.md };
   return (
     <LinearGradient
-      colors={edge === "top" ? [scrimStrong, scrim, clear] : [clear, scrim, scrimStrong]}
-      locations={edge === "top" ? [0, 0.6, 1] : [0, 0.35, 1]}
+      colors={edge === "top" ? [scrim, clear] : [clear, scrim, scrimStrong]}
+      locations={edge === "top" ? [0, 1] : [0, 0.35, 1]}
       style={[styles.bar, look, !shown && styles.hidden]}
     >
       {children}

@@ -4,7 +4,7 @@ import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-ha
 import Animated from "react-native-reanimated";
 import { itemLabel, type MediaItem } from "@/components/media/item";
 import { IconButton, Text } from "@/components/ui";
-import { size, space } from "@/constants/theme";
+import { radius, size, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
 import { Bar } from "./Bar";
 import { ClipControls } from "./ClipControls";
@@ -85,7 +85,8 @@ export function Stage({ items, item, onIndex, onClose, actions }: Props) {
           </View>
           {count > 1 && (
             <Text
-              variant="bodyStrong"
+              variant="captionStrong"
+              style={styles.counter}
               color="onPhoto"
               aria-live="polite"
               // A screen reader takes over swipes, so the counter turns the pages for it.
@@ -150,6 +151,13 @@ const useStyles = makeStyles((palette) => ({
   },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm, pointerEvents: "box-none" },
   side: { flex: 1, flexDirection: "row", gap: space.sm, pointerEvents: "box-none" },
+  counter: {
+    paddingHorizontal: 12,
+    paddingVertical: space.xs,
+    overflow: "hidden",
+    borderRadius: radius.panel,
+    backgroundColor: palette.scrim,
+  },
   end: { justifyContent: "flex-end" },
   arrows: {
     flexDirection: "row",

@@ -11,6 +11,7 @@ import { keptOnStage, projected, type Size } from "./geometry";
 
 const MAX_ZOOM = 5;
 const TAP_ZOOM = 2.5;
+const DECIDING_DISTANCE = 4;
 const CLOSE_DISTANCE = 160;
 const EDGE_RESISTANCE = 0.3;
 const glide = { duration: 220 };
@@ -36,7 +37,7 @@ export function useStageGestures(options: Options) {
   const zoom = useSharedValue(1);
   const shiftX = useSharedValue(0);
   const shiftY = useSharedValue(0);
-  const drag = useSharedValue<"page" | "close" | "move">("page");
+  const drag = useSharedValue<"undecided" | "page" | "close" | "move">("undecided");
 
   useEffect(() => {
     page.set(withTiming(index, glide));
@@ -89,20 +90,21 @@ export function useStageGestures(options: Options) {
   const pan = Gesture.Pan()
     .withTestId("viewer-drag")
     .averageTouches(true)
-    .onStart(({ velocityX, velocityY, translationX, translationY }) => {
-      const sideways =
-        Math.abs(projected(translationX, velocityX)) >=
-        Math.abs(projected(translationY, velocityY));
-      drag.set(sideways ? "page" : "close");
-    })
+    .onStart(() => drag.set("undecided"))
     .onChange(({ changeX, changeY, translationX, translationY, numberOfPointers }) => {
       if (zoom.get() > 1 || numberOfPointers > 1) drag.set("move");
+      if (
+        drag.get() === "undecided" &&
+        Math.hypot(translationX, translationY) > DECIDING_DISTANCE
+      ) {
+        drag.set(Math.abs(translationX) >= Math.abs(translationY) ? "page" : "close");
+      }
       if (drag.get() === "move") {
         shiftX.set(keptOnStage(shiftX.get() + changeX, content.width * zoom.get(), stage.width));
         shiftY.set(keptOnStage(shiftY.get() + changeY, content.height * zoom.get(), stage.height));
       } else if (drag.get() === "close") {
         drop.set(translationY);
-      } else {
+      } else if (drag.get() === "page") {
         const pastEnd = translationX > 0 ? index === 0 : index === count - 1;
         page.set(index - (translationX * (pastEnd ? EDGE_RESISTANCE : 1)) / stage.width);
       }
