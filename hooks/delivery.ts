@@ -1,11 +1,15 @@
 import { api } from "@/services/api";
 import { refetchTopics } from "@/services/queryClient";
+import { ApiError } from "@/utils/errors";
 import { useUploadQueue } from "./uploadQueue";
 
 /** The vendor's uploads to one booking. */
 export function useDelivery(id: string) {
   return useUploadQueue(`booking/${id}`, async ({ mediaId }) => {
-    await api("POST /bookings/:id/media", { params: { id }, body: { mediaId } });
+    await api("POST /bookings/:id/media", { params: { id }, body: { mediaId } }).catch((error) => {
+      // The first try worked, and only its reply was lost.
+      if (!(error instanceof ApiError && error.code === "already_delivered")) throw error;
+    });
     await refetchTopics(["bookings"]);
   });
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { useState } from "react";
 import { Modal } from "react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { fakeMedia, testMedia } from "@/testing/fakeMedia";
 import { renderScreen } from "@/testing/render";
@@ -36,7 +37,10 @@ const press = (name: string | RegExp) => fireEvent.press(button(name));
 const drag = (translationX: number, translationY: number) =>
   act(async () => {
     const event = { translationX, translationY, velocityX: 0, velocityY: 0 };
-    fireGestureHandler(getByGestureTestId("viewer-drag"), [event, event, event]);
+    fireGestureHandler(
+      getByGestureTestId("viewer-drag"),
+      [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END].map((state) => ({ ...event, state })),
+    );
   });
 
 beforeEach(() => {

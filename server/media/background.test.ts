@@ -45,7 +45,9 @@ describe("conversion", () => {
 
   test("of two servers that look at once, one converts", async () => {
     await uploadHevc();
-    const runs = await Promise.all([1, 2].map(() => videoConversions.run(server.ctx)));
+    const runs = await Promise.all(
+      [1, 2].map(() => videoConversions.run(server.ctx, new AbortController().signal)),
+    );
     expect(runs.sort()).toEqual([0, 1]);
   });
 

@@ -39,7 +39,7 @@ async function claim({ db, clock }: Context): Promise<MediaRow | undefined> {
 }
 
 /** Does what is due for a video, and says what should change in its row. */
-async function advance(ctx: Context, video: MediaRow, signal?: AbortSignal) {
+async function advance(ctx: Context, video: MediaRow, signal: AbortSignal) {
   const { settings, clock, log } = ctx;
   const folder = itemFolder(settings.dataDir, video.id);
   const source = path.join(folder, fileNames.unconverted);
@@ -60,7 +60,7 @@ async function advance(ctx: Context, video: MediaRow, signal?: AbortSignal) {
     // The source stays for an hour more, for anyone who is watching it.
     return { unconverted: false, convertAt: clock.now() + HOUR };
   } catch (error) {
-    if (signal?.aborted) return { convertAt: AT_ONCE, convertAttempts: video.convertAttempts - 1 };
+    if (signal.aborted) return { convertAt: AT_ONCE, convertAttempts: video.convertAttempts - 1 };
     const cause = error instanceof Error ? error.cause : undefined;
     log.warn({ mediaId: video.id, cause, ...describeError(error) }, "a video failed to convert");
     return { convertAt: clock.now() + RETRY_MS };
@@ -70,7 +70,7 @@ async function advance(ctx: Context, video: MediaRow, signal?: AbortSignal) {
 export const videoConversions: DueWork = {
   name: "video conversions",
   everyMs: 2000,
-  async run(ctx: Context, stopping?: AbortSignal) {
+  async run(ctx, stopping) {
     const video = await claim(ctx);
     if (!video) return 0;
     await change(ctx.db, video.id, await advance(ctx, video, stopping));
