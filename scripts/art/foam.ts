@@ -24,6 +24,7 @@ export function whitewater(sheet: Sheet, course: Point[], from: number, to: numb
           disc([x, y - radius * 0.14], radius * 0.86, mix(light.foam, shade, tint)),
         ];
       }),
+      billows.map(({ at }) => at),
     ),
     series(320, (share) => {
       const size = lerp(from, to, share);

@@ -88,6 +88,7 @@ export function lace(sheet: Sheet, edge: Point[], depth: number, flatness: numbe
     "0.02 0.035",
     26 * flatness,
     sheet.masked(mask, box([-100, -100], 1200, 1200, light.foam, 0.92)),
+    [...edge, ...trailing],
   );
 }
 

@@ -1,9 +1,10 @@
 import { Random } from "@/server/demo/random";
-import { lerp, type Point } from "./geometry";
+import { lerp, points, type Point } from "./geometry";
 import type { Palette } from "./palettes";
 
 /** Every picture is drawn on a square of this many units. */
 export const SIDE = 1000;
+const FILTER_MARGIN = 70;
 
 export type Markup = string | Markup[];
 
@@ -122,12 +123,13 @@ export class Sheet {
     return this.filtered(`<feGaussianBlur stdDeviation="${radius}"/>`, content);
   }
 
-  /** Bends outlines as moving water does. */
-  rippled(frequency: string, strength: number, content: Markup): string {
+  /** Bends outlines as moving water does. It is slow, so give `corners` that hold the content. */
+  rippled(frequency: string, strength: number, content: Markup, corners?: Point[]): string {
     const noise = `<feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="2" seed="${Math.round(this.random.between(0, 99))}"/>`;
     return this.filtered(
       `${noise}<feDisplacementMap in="SourceGraphic" scale="${strength}" xChannelSelector="R" yChannelSelector="G"/>`,
       content,
+      corners,
     );
   }
 
@@ -138,9 +140,11 @@ export class Sheet {
     );
   }
 
-  private filtered(effects: string, content: Markup): string {
-    const region =
-      'filterUnits="userSpaceOnUse" x="-100" y="-100" width="1200" height="1200" color-interpolation-filters="sRGB"';
+  private filtered(effects: string, content: Markup, corners = points("0,0 1000,1000")): string {
+    const [xs, ys] = [corners.map(([x]) => x), corners.map(([, y]) => y)];
+    const [x, y] = [Math.min(...xs) - FILTER_MARGIN, Math.min(...ys) - FILTER_MARGIN];
+    const size = `width="${Math.max(...xs) + FILTER_MARGIN - x}" height="${Math.max(...ys) + FILTER_MARGIN - y}"`;
+    const region = `filterUnits="userSpaceOnUse" x="${x}" y="${y}" ${size} color-interpolation-filters="sRGB"`;
     return `<g filter="${this.define("filter", region, effects)}">${flatten(content)}</g>`;
   }
 
