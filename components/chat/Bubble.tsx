@@ -19,7 +19,7 @@ const deliveries = {
   sending: { label: "Sending…", icon: "clock", color: "muted" },
   sent: { label: "Sent", icon: "check", color: "muted" },
   read: { label: "Read", icon: "check-circle", color: "goldText" },
-  failed: { label: "Failed", icon: "alert-circle", color: "error" },
+  failed: { label: "Failed. Tap to retry", icon: "alert-circle", color: "error" },
 } as const;
 
 const OPTIONS = [{ name: "longpress", label: "Message options" }];
@@ -90,7 +90,7 @@ function Footnote({ row: { at, delivery, stored, outgoing } }: { row: MessageRow
       </View>
       {outgoing?.failure && (
         <Text role="alert" variant="small" color="error" align="right" style={styles.reason}>
-          {outgoing.failure} Tap the message to retry or discard it.
+          {outgoing.failure}
         </Text>
       )}
     </>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from "react";
+import { useImperativeHandle, useRef, useState, type Ref } from "react";
 import { FlatList, Platform, StyleSheet, View } from "react-native";
 import { Button, Spinner } from "@/components/ui";
 import { space } from "@/constants/theme";
@@ -12,9 +12,9 @@ import { dayHeading } from "@/utils/chatWords";
 import { Bubble } from "./Bubble";
 import { LatestPill, Separator, TypingDots } from "./ListMarks";
 import { MessageOptions } from "./MessageOptions";
-import { toRows } from "./rows";
+import { firstUnreadIn, type MessageRow, toRows } from "./rows";
 import { ThreadPictures } from "./ThreadPictures";
-import { useThreadScroll } from "./useThreadScroll";
+import { useOpeningAt, useThreadScroll } from "./useThreadScroll";
 
 export interface MessageListHandle {
   showLatest(): void;
@@ -34,22 +34,33 @@ export function MessageList({ thread, messages, ref }: Props) {
   const { stored, outgoing } = messages;
   const { peer } = thread;
   const today = useToday();
-  const typing = useChat((chat) => !!chat.typing[thread.id]);
+  const typing = useChat((chat) => !!chat.typing[thread.id]) && !thread.closed;
   const [opened] = useState(() => ({ readSeq: thread.readSeq, at: serverNow() }));
   const [optionsFor, setOptionsFor] = useState<string>();
   const [pictureOpen, setPictureOpen] = useState<string>();
   const scroll = useThreadScroll({ seq: stored.at(-1)?.seq ?? 0, typing });
-  const { leftAt, showLatest } = scroll;
+  const { leftAt } = scroll;
+  const list = useRef<FlatList<MessageRow>>(null);
+  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ showLatest }));
 
   const received = stored.filter(({ senderId }) => senderId === peer.id);
-  const firstUnread = received.find(({ seq }) => seq > opened.readSeq);
-  const wasWaiting = firstUnread && Date.parse(firstUnread.sentAt) <= opened.at;
-  const firstUnreadId = wasWaiting ? firstUnread.id : undefined;
   const shown = stored.filter(
     ({ seq, senderId }) => !leftAt || seq <= leftAt.seq || senderId !== peer.id,
   );
-  const rows = toRows({ thread, stored: shown, outgoing, firstUnreadId }).reverse();
+  const firstUnread = firstUnreadIn(shown, peer.id, opened);
+  const rows = toRows({
+    thread,
+    stored: shown,
+    outgoing,
+    firstUnreadId: firstUnread?.id,
+  }).reverse();
+
+  // What was unread can arrive after the saved messages are drawn. The list then opens anew.
+  const [openAt, setOpenAt] = useState<string>();
+  if (!openAt && !leftAt && firstUnread && firstUnread.seq > thread.readSeq)
+    setOpenAt(firstUnread.id);
+  const opening = useOpeningAt(list, rows, openAt);
 
   // Reading a message reads all before it, so none counts while an earlier one is missing.
   const seenUpTo = Math.min(scroll.visibleSeq, wholeUpTo(shown));
@@ -58,16 +69,13 @@ export function MessageList({ thread, messages, ref }: Props) {
     received.findLast(({ seq }) => seq <= seenUpTo),
   );
 
-  const showFirstUnread = useEffectEvent(() => {
-    const index = rows.findIndex((row) => row.firstUnread);
-    if (index > 0 && !leftAt) scroll.showAtTop(index);
-  });
-  useEffect(() => showFirstUnread(), [firstUnreadId]);
-
   return (
     <View style={styles.frame}>
       <FlatList
+        key={openAt}
+        ref={list}
         {...scroll.listProps}
+        {...opening}
         inverted
         testID="messages"
         role="group"
@@ -93,7 +101,6 @@ export function MessageList({ thread, messages, ref }: Props) {
         ListFooterComponent={messages.hasOlder ? <Older messages={messages} /> : null}
         onEndReached={messages.loadOlder}
         onEndReachedThreshold={1}
-        initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         // A browser would count every scroll, ours included, as a drag.
         keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}

@@ -4,6 +4,7 @@ import { useReport } from "@/hooks/reports";
 import { discardMessage, retryMessage } from "@/stores/chat";
 import { toast } from "@/stores/toast";
 import type { MessageRow } from "./rows";
+import { sheetChoice } from "./sheetChoice";
 
 async function copy(text: string) {
   if (await setStringAsync(text).catch(() => false)) toast("Copied");
@@ -19,33 +20,25 @@ export function MessageOptions({ row, onClose }: { row?: MessageRow; onClose: ()
   const discardable = outgoing?.failure || (outgoing?.hasPicture && !outgoing.imageUrl);
   if (!discardable && delivery && body === "") return null;
 
-  const closing = (action: () => unknown) => () => {
-    onClose();
-    action();
-  };
+  const choice = (action: () => unknown) => sheetChoice(onClose, action);
 
   return (
     <Sheet visible title={outgoing?.failure ? "Not sent" : "Message"} onClose={onClose}>
       {outgoing?.failure && <Notice tone="error" message={outgoing.failure} />}
       <RowGroup>
         {outgoing?.failure && (
-          <Row icon="refresh-cw" title="Try again" onPress={closing(() => retryMessage(id))} />
+          <Row icon="refresh-cw" title="Try again" {...choice(() => retryMessage(id))} />
         )}
-        {body !== "" && <Row icon="copy" title="Copy" onPress={closing(() => copy(body))} />}
+        {body !== "" && <Row icon="copy" title="Copy" {...choice(() => copy(body))} />}
         {!delivery && (
           <Row
             icon="flag"
             title="Report"
-            onPress={closing(() => report({ kind: "message", refId: id }))}
+            {...choice(() => report({ kind: "message", refId: id }))}
           />
         )}
         {discardable && (
-          <Row
-            destructive
-            icon="trash-2"
-            title="Discard"
-            onPress={closing(() => discardMessage(id))}
-          />
+          <Row destructive icon="trash-2" title="Discard" {...choice(() => discardMessage(id))} />
         )}
       </RowGroup>
     </Sheet>

@@ -7,6 +7,7 @@ import { useOnline } from "@/hooks/connection";
 import { useReport } from "@/hooks/reports";
 import { useBookingsWith } from "@/hooks/thread";
 import { confirm } from "@/stores/dialog";
+import { sheetChoice } from "./sheetChoice";
 
 interface Props {
   thread: Thread;
@@ -49,10 +50,7 @@ export function ThreadMenu({ thread: { id, peer, closed }, visible, onClose }: P
 
   const choice = (action: () => unknown) => ({
     disabled: offline,
-    onPress() {
-      onClose();
-      action();
-    },
+    ...sheetChoice(onClose, action),
   });
 
   return (

@@ -82,3 +82,14 @@ export function toRows({ thread, stored, outgoing, firstUnreadId }: Sources): Me
     };
   });
 }
+
+/** The first message that was waiting when the thread was opened, if the held ones reach back to it. */
+export function firstUnreadIn(
+  held: Message[],
+  peerId: string,
+  opened: { readSeq: number; at: number },
+) {
+  const first = held.find(({ seq, senderId }) => senderId === peerId && seq > opened.readSeq);
+  if (!first || Date.parse(first.sentAt) > opened.at) return undefined;
+  return first !== held[0] || first.seq === opened.readSeq + 1 ? first : undefined;
+}

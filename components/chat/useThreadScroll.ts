@@ -1,58 +1,72 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { FlatList, FlatListProps } from "react-native";
 import type { MessageRow } from "./rows";
 
 /** Further than this from the newest message, the reader is looking at something else. */
 const AWAY_PX = 120;
-const VIEWABILITY = { minimumViewTime: 200, viewAreaCoveragePercentThreshold: 3 };
+const MEASURE_AGAIN_MS = 30;
+// Nothing counts as seen until the list is in place, which `useOpeningAt` reports as an interaction.
+const VIEWABILITY = {
+  waitForInteraction: true,
+  minimumViewTime: 200,
+  viewAreaCoveragePercentThreshold: 3,
+};
 
 type ListProps = Required<FlatListProps<MessageRow>>;
 
 /** Follows where an upside-down list of messages is, in which offset 0 is the newest. */
 export function useThreadScroll<Snapshot>(snapshot: Snapshot) {
-  const list = useRef<FlatList<MessageRow>>(null);
-  const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [leftAt, setLeftAt] = useState<Snapshot>();
   const [visibleSeq, setVisibleSeq] = useState(0);
-  useEffect(() => () => clearTimeout(retry.current), []);
 
-  // FlatList refuses a change of this callback.
-  const [onViewableItemsChanged] = useState<NonNullable<ListProps["onViewableItemsChanged"]>>(
-    () =>
-      ({ viewableItems }: { viewableItems: { item: MessageRow }[] }) =>
-        setVisibleSeq(Math.max(0, ...viewableItems.map(({ item }) => item.stored?.seq ?? 0))),
-  );
+  const onViewableItemsChanged: ListProps["onViewableItemsChanged"] = ({ viewableItems }) =>
+    setVisibleSeq(Math.max(0, ...viewableItems.map(({ item }) => item.stored?.seq ?? 0)));
 
   const onScroll: ListProps["onScroll"] = ({ nativeEvent: { contentOffset } }) =>
     setLeftAt((earlier) => (contentOffset.y > AWAY_PX ? (earlier ?? snapshot) : undefined));
 
-  const showAtTop = (index: number) =>
-    list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
-
-  const onScrollToIndexFailed: ListProps["onScrollToIndexFailed"] = (failure) => {
-    const offset = failure.averageItemLength * failure.highestMeasuredFrameIndex;
-    list.current?.scrollToOffset({ offset, animated: false });
-    retry.current = setTimeout(() => showAtTop(failure.index), 30);
-  };
+  // FlatList refuses a change of these.
+  const [viewabilityConfigCallbackPairs] = useState([
+    { viewabilityConfig: VIEWABILITY, onViewableItemsChanged },
+  ]);
 
   return {
     /** The snapshot from when the reader scrolled away from the end. Undefined at the end. */
     leftAt,
     /** The newest stored message that is on screen. */
     visibleSeq,
-    showAtTop,
-    showLatest() {
-      clearTimeout(retry.current);
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-      setLeftAt(undefined);
-    },
-    listProps: {
-      ref: list,
-      onScroll,
-      scrollEventThrottle: 32,
-      onScrollToIndexFailed,
-      onViewableItemsChanged,
-      viewabilityConfig: VIEWABILITY,
-    },
+    listProps: { onScroll, scrollEventThrottle: 32, viewabilityConfigCallbackPairs },
+  };
+}
+
+/** Opens the list with this row at the top of the screen, or without one at the newest. */
+export function useOpeningAt(
+  list: { current: FlatList<MessageRow> | null },
+  rows: MessageRow[],
+  rowId: string | undefined,
+) {
+  const unmeasured = useRef(false);
+  const index = rows.findIndex(({ id }) => id === rowId);
+
+  const place = useEffectEvent(() => {
+    unmeasured.current = false;
+    if (index > 0) list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
+    return !unmeasured.current;
+  });
+
+  useEffect(() => {
+    let placed = false;
+    // One more beat after placing lets the scroll land.
+    const timer = setInterval(() => {
+      if (!placed) return void (placed = place());
+      clearInterval(timer);
+      list.current?.recordInteraction();
+    }, MEASURE_AGAIN_MS);
+    return () => clearInterval(timer);
+  }, [list, rowId]);
+
+  return {
+    initialNumToRender: Math.max(20, index + 1),
+    onScrollToIndexFailed: () => void (unmeasured.current = true),
   };
 }

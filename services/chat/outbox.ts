@@ -39,7 +39,7 @@ export interface OutboxParts {
 interface Attempt {
   id: string;
   tries: number;
-  /** The server has said "not now", so the connection is alive. */
+  /** The last try failed for a reason that a new connection would not cure. */
   answered: boolean;
   freshUpload?: boolean;
   upload?: AbortController;
@@ -215,6 +215,7 @@ export class Outbox {
     if (outcome instanceof ApiError) return this.fail(message, outcome.message);
     if (outcome === null) {
       this.change(id, { progress: undefined });
+      attempt.answered = true;
       return this.tryLater(attempt);
     }
     Object.assign(attempt, { tries: 0, freshUpload: true });
