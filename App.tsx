@@ -11,6 +11,7 @@ import { KeyboardProvider } from "@/components/ui/keyboard";
 import { fontFiles } from "@/constants/type";
 import { Gate } from "@/navigation/Gate";
 import { watchDevice } from "@/services/connection";
+import { allowOfflineStart } from "@/services/offlineStart";
 import { queryClient } from "@/services/queryClient";
 import { restoreSession, useSession } from "@/stores/session";
 
@@ -24,6 +25,7 @@ export function App() {
 
   useEffect(() => {
     void restoreSession();
+    allowOfflineStart();
     return watchDevice();
   }, []);
 

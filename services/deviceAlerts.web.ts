@@ -1,6 +1,6 @@
 import type { AlertSubject, DeviceAlerts } from "@/types/alerts";
 
-// Phone browsers show notifications only through a service worker, which the app does not have.
+// Phone browsers show notifications only by way of a service worker, which the app does not use for this.
 const supported = "Notification" in window && !/Android|Mobile/.test(navigator.userAgent);
 
 const shown = new Set<Notification>();
