@@ -1,10 +1,10 @@
-import { useQuery, type Query } from "@tanstack/react-query";
+import { useQueries, useQuery, type Query } from "@tanstack/react-query";
 import { START_LEEWAY } from "@/domain/lifecycle/deadlines";
 import type { Segment } from "@/domain/lifecycle/state";
 import { MAX_PAGE_SIZE } from "@/domain/limits";
 import { HOUR } from "@/domain/time";
 import type { RouteInput } from "@/domain/wire";
-import type { BookingDetail } from "@/domain/wire/bookings";
+import type { Booking, BookingDetail } from "@/domain/wire/bookings";
 import { api } from "@/services/api";
 import { queryClient } from "@/services/queryClient";
 import { serverNow } from "@/services/serverClock";
@@ -50,7 +50,7 @@ function untilActionsChange({ state }: Query<BookingDetail>): number | false {
 
 const detailKey = (id: string) => ["bookings", "detail", id];
 
-export const bookingQuery = (id: string) => ({
+const bookingQuery = (id: string) => ({
   queryKey: detailKey(id),
   queryFn: () => api("GET /bookings/:id", { params: { id } }),
   meta: { persist: true },
@@ -58,6 +58,14 @@ export const bookingQuery = (id: string) => ({
 
 export const useBooking = (id: string) =>
   useQuery<BookingDetail>({ ...bookingQuery(id), refetchInterval: untilActionsChange });
+
+const SESSIONS_SAVED = 3;
+
+/** Saves the next few bookings whole, so that a meeting point can be read with no signal. */
+export function useSavedForTheBeach(active: Booking[]) {
+  const soonest = active.filter(({ status }) => status !== "requested").slice(0, SESSIONS_SAVED);
+  useQueries({ queries: soonest.map(({ id }) => bookingQuery(id)) });
+}
 
 /** A write whose reply is the booking as it now stands. */
 export const useBookingWrite = <Input = void>(

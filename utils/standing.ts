@@ -9,25 +9,27 @@ import { timeLeftLabel } from "./sessionWords";
 type Viewer = Role | null;
 
 function nextDeadline(booking: BookingDetail, viewer: Viewer, now: number): string | false {
-  const { deadline, vendor, status, totalCents, receipt } = booking;
+  const { deadline, vendor, status, totalCents, receipt, lessonCount, actions } = booking;
   if (!deadline) return false;
   const when = whenLabel(deadline.at);
   const left = timeLeftLabel(Date.parse(deadline.at) - now);
   const payout = `Your ${dollars(receipt.payoutCents)} is paid out ${when}.`;
+
+  const condition = lessonCount > 1 ? "for each lesson that they accept" : "only if they accept";
 
   switch (deadline.kind) {
     case "answer":
       if (viewer === "vendor") return `Answer by ${when}, in ${left}, or it is declined for you.`;
       return (
         `${vendor.displayName} has until ${when} to answer.` +
-        (viewer === "surfer" ? ` You're charged ${dollars(totalCents)} only if they accept.` : "")
+        (viewer === "surfer" ? ` You're charged ${dollars(totalCents)} ${condition}.` : "")
       );
     case "free_cancellation":
       return viewer === "surfer"
         ? `You're all set. Cancel for a full refund until ${when}.`
         : `Paid for. The surfer can cancel for a full refund until ${when}.`;
     case "start":
-      return viewer === "vendor"
+      return viewer === "vendor" && !actions.includes("start")
         ? `Starts in ${left}. You can tap Start from ${START_LEEWAY / MINUTE} minutes before.`
         : `Starts in ${left}.`;
     case "end":

@@ -19,7 +19,7 @@ export function chargeTerms({ instantBook }: Deal) {
     ? { title: "Instant book", message: "Confirmed and charged as soon as you pay." }
     : {
         title: "Charged only if accepted",
-        message: `The total is held on your card, and released if your request is declined or not answered within ${ANSWER_WITHIN / HOUR} h.`,
+        message: `Until then the total is only held on your card. You'll know within ${ANSWER_WITHIN / HOUR} h.`,
       };
 }
 

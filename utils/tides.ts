@@ -1,7 +1,7 @@
 import type { Conditions } from "@/domain/wire/beaches";
 import { timeLabel } from "@/domain/wording";
 
-export const TIDE_SOURCE = "Tides are predicted for La Jolla, in feet above mean lower low water.";
+export const TIDE_SOURCE = "Predicted for La Jolla, above mean lower low water";
 
 /** `2.1 ft`, `−0.4 ft` */
 export const feetLabel = (heightFt: number) => `${heightFt.toFixed(1).replace("-", "−")} ft`;

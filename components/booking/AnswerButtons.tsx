@@ -3,6 +3,7 @@ import { Button } from "@/components/ui";
 import { space } from "@/constants/theme";
 import type { Booking } from "@/domain/wire/bookings";
 import { useAnswers } from "@/hooks/bookingActions";
+import { isStrayTap } from "@/utils/doubleTap";
 
 interface Props {
   booking: Booking;
@@ -14,6 +15,8 @@ interface Props {
 export function AnswerButtons({ booking, awaiting, compact }: Props) {
   const { accept, acceptSeries, decline } = useAnswers(booking);
   const together = awaiting > 1;
+  // An accepted card leaves the list, and the next request slides under the finger.
+  const unlessStray = (answer: () => void) => () => isStrayTap(booking.id) || answer();
   return (
     <>
       <View style={styles.pair}>
@@ -33,7 +36,7 @@ export function AnswerButtons({ booking, awaiting, compact }: Props) {
           label="Accept"
           loading={accept.isPending}
           disabled={acceptSeries.isPending}
-          onPress={accept.mutate}
+          onPress={unlessStray(accept.mutate)}
           style={styles.half}
         />
       </View>
@@ -44,7 +47,7 @@ export function AnswerButtons({ booking, awaiting, compact }: Props) {
           label={`Accept all ${awaiting} lessons`}
           loading={acceptSeries.isPending}
           disabled={accept.isPending}
-          onPress={acceptSeries.mutate}
+          onPress={unlessStray(acceptSeries.mutate)}
         />
       )}
     </>

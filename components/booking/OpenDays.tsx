@@ -1,5 +1,6 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button, Card, MonthCalendar, Notice, Skeleton } from "@/components/ui";
+import { space } from "@/constants/theme";
 import { DAYS_AHEAD } from "@/domain/limits";
 import type { LocalDate } from "@/domain/time";
 import type { Openings } from "@/hooks/slots";
@@ -39,7 +40,7 @@ export function OpenDays({ openings: { days, error, retry }, selected, onSelect,
     );
   }
   return (
-    <Card style={{ padding: 8 }}>
+    <Card style={styles.card}>
       <MonthCalendar
         min={min}
         max={max}
@@ -51,3 +52,5 @@ export function OpenDays({ openings: { days, error, retry }, selected, onSelect,
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: space.sm } });

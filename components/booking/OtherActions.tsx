@@ -38,7 +38,7 @@ export function OtherActions({ booking }: { booking: BookingDetail }) {
       SEGMENTS.history.some((past) => past === status) && {
         icon: "rotate-cw" as const,
         title: "Book again",
-        subtitle: "Same beach and length; you pick the time",
+        subtitle: "Same beach and length",
         onPress: () =>
           navigation.navigate("Book", { vendorId, beachId, durationMin, ...(note && { note }) }),
       },
@@ -51,7 +51,10 @@ export function OtherActions({ booking }: { booking: BookingDetail }) {
     refundCents !== null && {
       icon: "x" as const,
       title: status === "requested" ? "Cancel request" : "Cancel session",
-      subtitle: `${surfing ? "You get" : "The surfer gets"} back ${dollars(refundCents)}`,
+      subtitle:
+        status === "requested"
+          ? "Nothing is charged"
+          : `${surfing ? "You get" : "The surfer gets"} back ${dollars(refundCents)}`,
       destructive: true,
       onPress: () => setCancelling(true),
     },

@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Notice, OfflineNotice, Sheet } from "@/components/ui";
 import { space } from "@/constants/theme";
@@ -5,6 +6,7 @@ import { dollars } from "@/domain/money";
 import type { VendorProfile } from "@/domain/wire/vendors";
 import type { Checkout } from "@/hooks/checkout";
 import { usePaymentMethods } from "@/hooks/paymentMethods";
+import { DOUBLE_TAP_MS } from "@/utils/doubleTap";
 import { planLabel } from "@/utils/sessionWords";
 import { CardChoice } from "./CardChoice";
 import { Fact } from "./Fact";
@@ -21,9 +23,20 @@ interface Props {
   onClose: () => void;
 }
 
+/** Pay lies where the finger has just been, so a double tap must not reach it with a new total. */
+function useHasBeenSeen(totalCents: number) {
+  const [seenCents, setSeenCents] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSeenCents(totalCents), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [totalCents]);
+  return seenCents === totalCents;
+}
+
 export function PaymentSheet({ vendor, checkout, paying, onPay, onClose }: Props) {
   const { order, hold, refusal, repriced } = checkout;
   const cards = usePaymentMethods();
+  const seen = useHasBeenSeen(hold.totalCents);
   const starts = order.startAts.map((start) => Date.parse(start));
   const beach = vendor.beaches.find(({ id }) => id === order.beachId);
   const total = dollars(hold.totalCents);
@@ -49,7 +62,7 @@ export function PaymentSheet({ vendor, checkout, paying, onPay, onClose }: Props
         icon="lock"
         label={`Pay ${total}`}
         loading={paying}
-        disabled={!cards.chosenToken}
+        disabled={!cards.chosenToken || !seen}
         onPress={() => cards.chosenToken && onPay(cards.chosenToken)}
       />
     </>

@@ -4,6 +4,7 @@ import { space } from "@/constants/theme";
 import { dollars } from "@/domain/money";
 import { dateOf } from "@/domain/time";
 import type { BookingDetail } from "@/domain/wire/bookings";
+import { whenLabel } from "@/domain/wording";
 import { useProposalAnswers } from "@/hooks/bookingActions";
 import { useConditions } from "@/hooks/conditions";
 import { useMe } from "@/hooks/session";
@@ -36,11 +37,14 @@ export function Proposal({ booking, proposal: { startAt, by } }: Props) {
       <View>
         <Text variant="subheading">{sessionLabel({ startAt, durationMin })}</Text>
         <Text variant="caption" color="muted">
+          Instead of {whenLabel(booking.startAt)}
+        </Text>
+        <Text variant="caption" color="muted">
           {tide ? `Tide ${tide}. ` : ""}Same beach and price.
         </Text>
       </View>
-      <Text variant="caption">
-        {sessionLabel(booking)} stands until this is accepted.
+      <Text variant="caption" style={styles.terms}>
+        The original time stands until this is accepted.
         {by === "vendor" &&
           ` Meanwhile ${role === "surfer" ? "you" : "the surfer"} can cancel and get the full ${dollars(totalCents)} back.`}
       </Text>
@@ -79,5 +83,6 @@ export function Proposal({ booking, proposal: { startAt, by } }: Props) {
 const useStyles = makeStyles((palette) => ({
   card: { borderWidth: 1.5, borderColor: palette.gold },
   title: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  terms: { marginBottom: space.xs },
   grow: { flex: 1 },
 }));

@@ -8,7 +8,7 @@ import { AmountRow } from "./AmountRow";
 import { PriceBreakdown } from "./PriceBreakdown";
 
 /** When the vendor's money moves, in a sentence. */
-export function payoutWords({ status, receipt }: Booking): string {
+function payoutWords({ status, receipt }: Booking): string {
   const { payoutCents, paidOutCents, payoutAt } = receipt;
   if (paidOutCents > 0) return "Paid out.";
   if (payoutCents === 0) return "There is no payout for this booking.";

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar, Badge, Chip, ChipRow, Section, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
@@ -8,9 +9,18 @@ import type { VendorProfile } from "@/domain/wire/vendors";
 import { durationLabel } from "@/domain/wording";
 import type { BookingForm } from "@/hooks/bookingForm";
 
+const BEACHES_FIRST_SHOWN = 5;
+
 /** Who, where and for how long. */
 export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: BookingForm }) {
   const rate = `${shortDollars(vendor.hourlyRateCents)} an hour`;
+  const [openedAt] = useState(form.beachId);
+  const [allBeaches, setAllBeaches] = useState(vendor.beaches.length <= BEACHES_FIRST_SHOWN + 1);
+  const beaches = vendor.beaches.filter(
+    ({ id }, index) => allBeaches || index < BEACHES_FIRST_SHOWN || id === openedAt,
+  );
+  const hidden = vendor.beaches.length - beaches.length;
+
   return (
     <>
       <View style={styles.vendor}>
@@ -29,7 +39,7 @@ export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: 
       </View>
       <Section title="Beach">
         <ChipRow wrap label="Beach">
-          {vendor.beaches.map(({ id, name }) => (
+          {beaches.map(({ id, name }) => (
             <Chip
               key={id}
               label={name}
@@ -37,6 +47,14 @@ export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: 
               onPress={() => form.setBeach(id)}
             />
           ))}
+          {hidden > 0 && (
+            <Chip
+              role="button"
+              label={`${hidden} more`}
+              trailingIcon="chevron-down"
+              onPress={() => setAllBeaches(true)}
+            />
+          )}
         </ChipRow>
       </Section>
       <Section title="Duration">

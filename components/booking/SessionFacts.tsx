@@ -55,7 +55,7 @@ export function SessionFacts({ booking }: { booking: BookingDetail }) {
           <Fact
             icon="activity"
             title={`Tide ${tide}`}
-            message={golden ? "At the start, in the golden hour" : "Predicted for the start"}
+            message={`At the start${golden ? ", in the golden hour" : ""}. Predicted for La Jolla.`}
           />
         )}
       </Card>

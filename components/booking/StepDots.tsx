@@ -1,6 +1,6 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon, Tap, Text } from "@/components/ui";
-import { radius, size } from "@/constants/theme";
+import { radius, size, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
 
 export const STEPS = ["Details", "Date", "Time", "Review"] as const;
@@ -54,7 +54,16 @@ export function StepDots({ current, onPress }: { current: Step; onPress: (step: 
 }
 
 const useStyles = makeStyles((palette) => ({
-  row: { flexDirection: "row" },
+  // Runs through the page's margins, to rule off the content that scrolls under it.
+  row: {
+    flexDirection: "row",
+    margin: -space.md,
+    marginTop: -space.sm,
+    marginBottom: -space.sm,
+    padding: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: palette.border,
+  },
   step: { flex: 1, minHeight: size.target, alignItems: "center", gap: 2 },
   track: { alignSelf: "stretch", flexDirection: "row", alignItems: "center" },
   link: { flex: 1, height: 2 },

@@ -1,9 +1,10 @@
 import { useId, useState } from "react";
 import { View } from "react-native";
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
+import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 import { Card, Icon, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import type { Span } from "@/domain/slots";
+import { dateOf, instantAt } from "@/domain/time";
 import type { Conditions } from "@/domain/wire/beaches";
 import { timeLabel } from "@/domain/wording";
 import { useColumnWidth } from "@/hooks/layout";
@@ -13,6 +14,13 @@ import { CHART_HEIGHT, tideShape } from "./tideShape";
 
 const LABEL_WIDTH = 96;
 const LABEL_RISE = 42;
+/** The radius of the low sun at each end. */
+const GLOW = 84;
+const HOURS_MARKED = [
+  [9, "9 AM"],
+  [12, "Noon"],
+  [15, "3 PM"],
+] as const;
 
 interface PlotProps {
   conditions: Conditions;
@@ -31,20 +39,21 @@ function Plot({ conditions, session, width }: PlotProps) {
     x: xOf(Date.parse(tide.at)),
     y: yOf(tide.heightFt),
   }));
+  const date = dateOf(Date.parse(conditions.sunriseAt));
   const band = session && { x: xOf(session[0]), width: xOf(session[1]) - xOf(session[0]) };
 
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT}>
         <Defs>
-          <LinearGradient id={light} x1="0" y1="0" x2="1" y2="0">
-            <Stop offset="0" stopColor={palette.gold} stopOpacity={0.28} />
-            <Stop offset="0.14" stopColor={palette.gold} stopOpacity={0} />
-            <Stop offset="0.86" stopColor={palette.gold} stopOpacity={0} />
-            <Stop offset="1" stopColor={palette.gold} stopOpacity={0.28} />
-          </LinearGradient>
+          <RadialGradient id={light}>
+            <Stop offset="0" stopColor={palette.gold} stopOpacity={0.45} />
+            <Stop offset="1" stopColor={palette.gold} stopOpacity={0} />
+          </RadialGradient>
         </Defs>
-        <Rect width={width} height={CHART_HEIGHT} fill={`url(#${light})`} />
+        {[0, width].map((edge) => (
+          <Circle key={edge} cx={edge} cy={GLOW / 3} r={GLOW} fill={`url(#${light})`} />
+        ))}
         <Path d={water} fill={palette.shore} fillOpacity={0.55} />
         {band && <Rect {...band} height={CHART_HEIGHT} fill={palette.gold} fillOpacity={0.3} />}
         {band && <Rect {...band} y={CHART_HEIGHT - 4} height={4} fill={palette.gold} />}
@@ -61,6 +70,16 @@ function Plot({ conditions, session, width }: PlotProps) {
           />
         ))}
       </Svg>
+      {HOURS_MARKED.map(([hour, label]) => (
+        <Text
+          key={hour}
+          variant="small"
+          allowFontScaling={false}
+          style={[styles.hour, { left: xOf(instantAt(date, hour * 60)) - LABEL_WIDTH / 2 }]}
+        >
+          {label}
+        </Text>
+      ))}
       {turns.map(({ at, kind, heightFt, x, y }) => {
         const left = Math.max(0, Math.min(width - LABEL_WIDTH, x - LABEL_WIDTH / 2));
         return (
@@ -129,6 +148,14 @@ const useStyles = makeStyles(() => ({
   card: { padding: 0, gap: 0, overflow: "hidden" },
   plot: { height: CHART_HEIGHT },
   turn: { position: "absolute", width: LABEL_WIDTH, alignItems: "center" },
+  hour: {
+    position: "absolute",
+    bottom: space.xs,
+    width: LABEL_WIDTH,
+    textAlign: "center",
+    fontSize: 11,
+    opacity: 0.75,
+  },
   tight: { lineHeight: 16 },
   light: {
     flexDirection: "row",

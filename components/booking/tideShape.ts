@@ -1,9 +1,10 @@
 import type { Conditions } from "@/domain/wire/beaches";
 
-export const CHART_HEIGHT = 132;
+export const CHART_HEIGHT = 148;
 /** Above the highest water, for the labels. */
 const HEADROOM = 46;
-const FOOTROOM = 12;
+/** Below the lowest, for the hours. */
+const FOOTROOM = 30;
 /** A neap tide is drawn as the small thing that it is. */
 const LEAST_RANGE_FT = 4;
 

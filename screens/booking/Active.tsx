@@ -11,7 +11,7 @@ import { type EmptyStateProps, PagedList, Row, RowGroup, Segments, Text } from "
 import { HiddenNotice } from "@/components/vendor/HiddenNotice";
 import { space } from "@/constants/theme";
 import type { Segment } from "@/domain/lifecycle/state";
-import { useBookings, useRequests } from "@/hooks/bookings";
+import { useBookings, useRequests, useSavedForTheBeach } from "@/hooks/bookings";
 import { useInterruptedPayment } from "@/hooks/interruptedPayment";
 import { useMe } from "@/hooks/session";
 
@@ -60,6 +60,7 @@ export function Active() {
   const active = useBookings("active");
   const list = useBookings(segment);
   const requests = useRequests(isVendor && active.hasMore);
+  useSavedForTheBeach(active.items);
   useInterruptedPayment();
 
   const rows =

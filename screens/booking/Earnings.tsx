@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { payoutWords } from "@/components/booking/Receipt";
 import { Avatar, PagedList, Row, RowGroup, Skeleton, Tap, Text } from "@/components/ui";
 import { radius, space } from "@/constants/theme";
 import { SETTLE_AFTER } from "@/domain/lifecycle/deadlines";
 import { dollars, shortDollars } from "@/domain/money";
 import { HOUR } from "@/domain/time";
+import type { Booking } from "@/domain/wire/bookings";
 import { dayLabel } from "@/domain/wording";
 import { type EarningsSegment, useEarnings } from "@/hooks/bookings";
 import { makeStyles } from "@/hooks/theme";
@@ -19,6 +19,11 @@ const tiles = {
   },
   paid: { label: "Paid", about: "Sent to your payout account." },
 } satisfies Record<EarningsSegment, { label: string; about: string }>;
+
+function progress({ status, beachName, receipt: { payoutAt, paidOutCents } }: Booking) {
+  if (status === "disputed") return "On hold";
+  return payoutAt && paidOutCents === 0 ? `Due ${dayLabel(payoutAt)}` : beachName;
+}
 
 export function Earnings() {
   const styles = useStyles();
@@ -77,7 +82,7 @@ export function Earnings() {
           <Row
             leading={<Avatar name={booking.surfer.displayName} url={booking.surfer.avatarUrl} />}
             title={booking.surfer.displayName}
-            subtitle={`${dayLabel(booking.startAt)} · ${segment === "owed" ? payoutWords(booking) : booking.beachName}`}
+            subtitle={`${dayLabel(booking.startAt)} · ${progress(booking)}`}
             trailing={<Text variant="bodyStrong">{dollars(booking.receipt.payoutCents)}</Text>}
             onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
           />

@@ -73,10 +73,10 @@ function RateForm({ booking }: { booking: BookingDetail }) {
       <View style={styles.centred}>
         <Avatar name={vendor.displayName} url={vendor.avatarUrl} size={88} />
         <Text role="heading" aria-level={2} variant="heading" align="center">
-          How was your session with {vendor.displayName}?
+          How was your session?
         </Text>
         <Text variant="caption" color="muted" align="center">
-          {dayLabel(startAt)} · {beachName}
+          {`With ${vendor.displayName}\n${dayLabel(startAt)} · ${beachName}`}
         </Text>
       </View>
       <View style={styles.centred}>
