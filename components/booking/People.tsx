@@ -62,12 +62,11 @@ export function People({ booking: { id, surfer, vendor } }: { booking: Booking }
       {role === "vendor" ? surferRow : vendorRow}
       <Button
         compact
-        needsNetwork
         variant="secondary"
         icon="message-circle"
         label="Message"
         loading={chat.opening}
-        onPress={() => chat.open({ bookingId: id })}
+        onPress={() => chat.open({ bookingId: id }, (role === "vendor" ? surfer : vendor).id)}
       />
     </View>
   );
