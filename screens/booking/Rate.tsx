@@ -34,7 +34,7 @@ function RateForm({ booking }: { booking: BookingDetail }) {
   const [comment, setComment] = useState("");
   const problem = textProblem(comment, MAX_LENGTH.review);
 
-  useUnsavedGuard(comment.trim() !== "" && !booking.review);
+  useUnsavedGuard(comment.trim() !== "" && !review.isSuccess && !booking.review);
   useEffect(() => {
     if (!review.isSuccess) return;
     toast("Thanks for your review");
