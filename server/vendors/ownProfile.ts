@@ -73,11 +73,13 @@ export async function changeOwnProfile(
   return readOwnProfile(ctx, caller);
 }
 
+/** Retiring a beach locks it and then its vendors, so this comes before the vendor's lock too. */
 async function knownBeaches(tx: Tx, ids: string[]) {
   const open = await tx.db
     .select({ id: beaches.id })
     .from(beaches)
-    .where(and(inArray(beaches.id, ids), isNull(beaches.retiredAt)));
+    .where(and(inArray(beaches.id, ids), isNull(beaches.retiredAt)))
+    .for("share");
   const unknown = ids.findIndex((id) => !open.some((beach) => beach.id === id));
   if (unknown >= 0) throw badField(`beachIds.${unknown}`, "That isn't one of our beaches.");
   return [...new Set(ids)];
@@ -92,21 +94,24 @@ export const ownProfileHandlers: Handlers = {
     return connected ? readOwnProfile(ctx, caller) : profile;
   },
 
-  "PATCH /vendors/me": ({ ctx, caller, body: { beachIds, meetingPoints, coverId, ...plain } }) =>
-    changeOwnProfile(ctx, caller, async (vendor, tx) => {
-      const served = beachIds ? await knownBeaches(tx, beachIds) : vendor.beachIds;
-      const given = Object.entries(meetingPoints ?? {});
-      const stray = given.find(([id]) => !served.includes(id));
-      if (stray) throw badField(`meetingPoints.${stray[0]}`, "That isn't one of your beaches.");
+  async "PATCH /vendors/me"({ ctx, caller, body: { beachIds, meetingPoints, coverId, ...plain } }) {
+    await transact(ctx, async (tx) => {
+      const chosen = beachIds && (await knownBeaches(tx, beachIds));
+      const vendor = await lockVendor(tx, caller.id);
+      const served = chosen ?? vendor.beachIds;
+      const stray = Object.keys(meetingPoints ?? {}).find((id) => !served.includes(id));
+      if (stray) throw badField(`meetingPoints.${stray}`, "That isn't one of your beaches.");
       // A dropped beach keeps its meeting point, for the bookings that still stand there.
       const points = Object.entries({ ...vendor.meetingPoints, ...meetingPoints });
-      return {
+      await saveVendor(tx, vendor, {
         ...plain,
         beachIds: served,
         meetingPoints: Object.fromEntries(points.filter(([, point]) => point !== "")),
         coverMediaId: coverId && findItem(await portfolioOf(tx, vendor.id), coverId).file.id,
-      };
-    }),
+      });
+    });
+    return readOwnProfile(ctx, caller);
+  },
 
   "POST /vendors/me/apply": ({ ctx, caller }) =>
     changeOwnProfile(ctx, caller, async ({ approval }, tx) => {
