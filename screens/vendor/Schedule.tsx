@@ -25,7 +25,7 @@ export function Schedule() {
               <Conflicts conflicts={profile.conflicts} />
               <WeeklyHours profile={profile} />
               <Text variant="small" color="muted" align="center">
-                All times are San Diego's.
+                Hours are in San Diego time.
               </Text>
             </>
           )}

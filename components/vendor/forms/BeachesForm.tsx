@@ -1,15 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  Chip,
-  ChipRow,
-  ErrorState,
-  Field,
-  FieldError,
-  Section,
-  SkeletonRows,
-  Text,
-} from "@/components/ui";
+import { Chip, ChipRow, ErrorState, Field, FieldError, SkeletonRows, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { MAX_LENGTH } from "@/domain/limits";
 import { textProblem } from "@/domain/text";
@@ -72,32 +63,30 @@ export function BeachesForm({ profile, flow }: FormProps) {
                     />
                   ))}
                 </ChipRow>
+                {here
+                  .filter(({ id }) => beachIds.includes(id))
+                  .map(({ id, name }) => (
+                    <View key={id} style={styles.point}>
+                      <Field
+                        label={`Where to meet at ${name}`}
+                        hint="Optional. Only surfers who book you see it."
+                        placeholder="By the main lifeguard tower"
+                        value={pointAt(id)}
+                        onChangeText={(text) => setPoints({ ...points, [id]: text })}
+                        error={pointProblem(id)}
+                      />
+                    </View>
+                  ))}
               </View>
             );
           })}
-          {beaches && beachIds.length > 0 && (
-            <Section
-              title="Meeting points (optional)"
-              hint="Shown only to surfers who book you, on the booking and in its reminder."
-            >
-              {beaches
-                .filter(({ id }) => beachIds.includes(id))
-                .map(({ id, name }) => (
-                  <Field
-                    key={id}
-                    label={`Where to meet at ${name}`}
-                    placeholder="By the main lifeguard tower"
-                    value={pointAt(id)}
-                    onChangeText={(text) => setPoints({ ...points, [id]: text })}
-                    error={pointProblem(id)}
-                  />
-                ))}
-            </Section>
-          )}
         </>
       )}
     </FormPage>
   );
 }
 
-const styles = StyleSheet.create({ area: { marginBottom: -space.sm } });
+const styles = StyleSheet.create({
+  area: { marginBottom: -space.sm },
+  point: { marginVertical: space.sm },
+});

@@ -35,11 +35,13 @@ interface Props {
   draft?: Draft;
   /** The checklist still asks for this part. */
   missing?: boolean;
+  /** Takes the place of the buttons for a while. */
+  interlude?: ReactNode;
   /** `tried` turns true at the first attempt to save, when problems should start to show. */
   children: ReactNode | ((tried: boolean) => ReactNode);
 }
 
-export function FormPage({ flow, title, hint, draft, missing = false, children }: Props) {
+export function FormPage({ flow, title, hint, draft, missing, interlude, children }: Props) {
   const [tried, setTried] = useState(false);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -94,7 +96,7 @@ export function FormPage({ flow, title, hint, draft, missing = false, children }
   );
 
   return (
-    <Page header={flow.header} footer={footer}>
+    <Page header={flow.header} footer={interlude || footer}>
       <View style={styles.titles}>
         <Text role="heading" aria-level={2} variant="title">
           {title}

@@ -1,6 +1,6 @@
-import { Blackouts } from "../schedule/Blackouts";
-import { Conflicts } from "../schedule/Conflicts";
-import { WeeklyHours } from "../schedule/WeeklyHours";
+import { Blackouts } from "@/components/vendor/schedule/Blackouts";
+import { Conflicts } from "@/components/vendor/schedule/Conflicts";
+import { WeeklyHours } from "@/components/vendor/schedule/WeeklyHours";
 import { FormPage, type FormProps } from "./FormPage";
 
 export function HoursForm({ profile, flow }: FormProps) {

@@ -49,10 +49,10 @@ export function ItemSheet({ item, isCover, onClose, onMove, onDelete }: Props) {
 
   return (
     <Sheet visible title={`Edit ${item.kind}`} onClose={() => close()} footer={footer}>
-      <Picture media={item} size="display" style={styles.picture} />
+      <Picture media={item} size="display" contentFit="contain" style={styles.picture} />
       <Field
         label="Caption"
-        placeholder="Who, where, and what the waves were doing"
+        placeholder="Where and when was it?"
         value={caption}
         onChangeText={setCaption}
         limit={MAX_LENGTH.caption}

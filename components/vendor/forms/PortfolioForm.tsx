@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { MediaGrid } from "@/components/media/MediaGrid";
 import { UploadList } from "@/components/media/UploadList";
-import { Badge, Button, Icon, Notice, Tap, Text } from "@/components/ui";
+import { Badge, Button, Icon, Tap, Text } from "@/components/ui";
 import { radius, space } from "@/constants/theme";
 import { MAX_PORTFOLIO_ITEMS, MIN_PORTFOLIO_ITEMS } from "@/domain/limits";
 import { mediaLimitsHint } from "@/domain/media";
@@ -68,27 +68,27 @@ export function PortfolioForm({ profile, flow }: FormProps) {
     </Tap>
   );
 
+  const moving = movingId && (
+    <View style={styles.prompt}>
+      <Text role="status" variant="bodyStrong" style={styles.grow}>
+        Tap the place where it should go.
+      </Text>
+      <Button variant="secondary" label="Cancel" onPress={() => setMovingId(undefined)} />
+    </View>
+  );
+
   return (
     <FormPage
       flow={flow}
       title="Show your work"
       hint={
         needed > 0
-          ? `Surfers choose by what they see. Add at least ${needed}${portfolio.length > 0 ? " more" : ""}.`
+          ? `Surfers choose by what they see. Add at least ${needed}${portfolio.length > 0 ? " more" : ""} of your best photos or clips.`
           : "Tap an item to caption it, move it or make it your cover."
       }
+      interlude={moving}
       missing={needed > uploads.pending}
     >
-      {movingId && (
-        <Notice icon="move" message="Tap the place where it should go.">
-          <Button
-            compact
-            variant="secondary"
-            label="Cancel move"
-            onPress={() => setMovingId(undefined)}
-          />
-        </Notice>
-      )}
       <UploadList queue={uploads.queue} />
       {portfolio.length === 0 ? (
         add
@@ -130,5 +130,6 @@ const useStyles = makeStyles((palette) => ({
     borderStyle: "dashed",
     borderColor: palette.goldText,
   },
+  prompt: { flexDirection: "row", alignItems: "center", gap: space.sm },
   grow: { flex: 1 },
 }));

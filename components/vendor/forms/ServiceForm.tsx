@@ -9,7 +9,7 @@ import { textProblem } from "@/domain/text";
 import { useUpdateProfile } from "@/hooks/ownProfile";
 import { useMe, useUpdateMe } from "@/hooks/session";
 import { makeStyles } from "@/hooks/theme";
-import { AvatarPicker } from "../AvatarPicker";
+import { AvatarPicker } from "@/components/vendor/AvatarPicker";
 import { FormPage, type FormProps } from "./FormPage";
 
 const PITCHES: Record<VendorType, string> = {

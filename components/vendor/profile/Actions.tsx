@@ -24,11 +24,10 @@ export function Actions({ vendor: { id: vendorId, unbookable }, preview }: Props
       ) : unbookable ? (
         <Notice icon="slash" message={unbookable.message} />
       ) : (
-        <OfflineNotice to="book or send a message" />
+        <OfflineNotice to="book" />
       )}
       <View style={styles.buttons}>
         <Button
-          needsNetwork
           variant="secondary"
           icon="message-circle"
           label="Message"

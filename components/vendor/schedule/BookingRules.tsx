@@ -15,7 +15,7 @@ const SETTINGS = [
     name: "bufferMin",
     title: "Gap between sessions",
     hint: "Kept free before and after each booking, to drive between beaches.",
-    choices: [0, 30, 60, 90, 120],
+    choices: [0, 30, 60, 120],
   },
 ] as const;
 

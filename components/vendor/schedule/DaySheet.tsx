@@ -84,7 +84,7 @@ export function DaySheet({ profile, day, onClose }: Props) {
         <DayBar windows={windows} light={light} />
         <HourTicks />
       </View>
-      {mode === "off" && <Text color="muted">Surfers can't book you on {day.name}s.</Text>}
+      {mode === "off" && <Text color="muted">No one can book you on {day.name}s.</Text>}
       {mode === "daylight" && (
         <Text color="muted">Sunrise to sunset. Your hours follow the sun through the seasons.</Text>
       )}
