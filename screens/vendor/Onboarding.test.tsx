@@ -1,0 +1,53 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { openBrowserAsync } from "expo-web-browser";
+import { fakeApi } from "@/testing/fakeApi";
+import { bodiesSentTo, press, renderAsVendor, type } from "@/testing/renderAsVendor";
+import { blankProfile } from "@/testing/vendorProfiles";
+import { Onboarding } from "./Onboarding";
+
+test("a step names what is wrong, and is saved before the next one opens", async () => {
+  renderAsVendor(Onboarding, blankProfile);
+  await press("Continue");
+  expect(await screen.findByText("Choose what you offer.")).toBeOnTheScreen();
+  await press("Coach", "radio");
+  await press("Continue");
+
+  await type("Bio", "Too short");
+  await press("Continue");
+  expect(await screen.findByRole("alert", { name: /31 more characters/ })).toBeOnTheScreen();
+  await type("Bio", "x".repeat(40));
+  await press("Video review");
+  await press("Continue");
+
+  await type("Hourly rate, in dollars", "79,99");
+  expect(screen.getByText("$87.99")).toBeOnTheScreen();
+  await press("Previous step");
+  expect(await screen.findByDisplayValue("Video review")).toBeOnTheScreen();
+  expect(bodiesSentTo("PATCH /vendors/me")).toEqual([
+    { type: "coach" },
+    { bio: "x".repeat(40), included: "Video review" },
+    { hourlyRateCents: 7999 },
+  ]);
+});
+
+test("it resumes at the first missing part, and the checklist leads back to a skipped one", async () => {
+  const { change } = renderAsVendor(Onboarding, {
+    ...blankProfile,
+    approval: "accepted",
+    missing: ["payouts"],
+  });
+  fakeApi.reply({ "POST /vendors/me/payouts": { url: "https://processor.example/start" } });
+  await press("Skip for now");
+  await press(/Connect a payout account/);
+
+  jest.mocked(openBrowserAsync).mockImplementationOnce(async () => {
+    change({ payoutsEnabled: true, missing: [], complete: true, visible: true });
+    return { type: "cancel" } as never;
+  });
+  await press("Connect payouts");
+  await waitFor(() =>
+    expect(openBrowserAsync).toHaveBeenCalledWith("https://processor.example/start"),
+  );
+  await press("Continue");
+  expect(await screen.findByText("You're live")).toBeOnTheScreen();
+});
