@@ -36,7 +36,9 @@ async function expectToWork(project) {
   const demo = forThisTest(await startLineup(["demo", "--now", isoAt(DEMO_START)], {}, where));
   const fetched = async (path) => (await demo.anonymous.request("GET", path)).status;
 
-  const [, script] = /<script src="([^"]+)"/.exec(await demo.anonymous.get("/vendor/anyone"));
+  const [, script] = /<script src="([^"]+\/index-[^"]+)"/.exec(
+    await demo.anonymous.get("/vendor/anyone"),
+  );
   const [font] = /\/assets\/[^"]+\.ttf/.exec(await demo.anonymous.get(script));
   expect(await fetched(font)).toBe(200);
 

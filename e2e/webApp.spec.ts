@@ -17,7 +17,7 @@ test("the page is always rechecked, and its hashed files are compressed and kept
 }) => {
   const page = await request.get("/vendor/anyone");
   expect(page.headers()["cache-control"]).toBe("no-cache");
-  const [, script] = /<script src="([^"]+)"/.exec(await page.text());
+  const [, script] = /<script src="([^"]+\/index-[^"]+)"/.exec(await page.text());
 
   for (const encoding of ["br", "gzip"]) {
     const reply = await request.get(script, { headers: { "accept-encoding": encoding } });

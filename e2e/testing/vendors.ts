@@ -41,6 +41,7 @@ export async function visibleVendor(
   const person = await demo.signIn(undefined, { role: "vendor", displayName });
   const vendor = await fillProfile(person, profile);
   await demo.anonymous.post((await vendor.post("/vendors/me/payouts")).url);
+  await demo.anonymous.get(`/payments/return/${vendor.id}`);
   if (accepted) await (await demo.admin()).post(`/admin/vendors/${vendor.id}/accept`);
   return vendor;
 }
