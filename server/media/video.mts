@@ -41,7 +41,7 @@ const PLAYS_EVERYWHERE = /^avc[13]\.(42|4d|64)/i;
 const MAX_CONVERTED_EDGE = 3840;
 const POSTER_SECONDS = 1;
 
-async function reading<T>(file: string, use: (track: InputVideoTrack) => Promise<T>): Promise<T> {
+async function reading<T>(file: string, work: (track: InputVideoTrack) => Promise<T>): Promise<T> {
   const input = new Input({
     source: new FilePathSource(file),
     formats: [MP4, QTFF, WEBM, MATROSKA],
@@ -50,7 +50,7 @@ async function reading<T>(file: string, use: (track: InputVideoTrack) => Promise
     const track = await input.getPrimaryVideoTrack();
     if (!track) throw new MediaRefused("broken_media");
     if (!(await track.canDecode())) throw new MediaRefused("unsupported_codec");
-    return await use(track);
+    return await work(track);
   } finally {
     input.dispose();
   }
