@@ -44,7 +44,8 @@ const drag = (translationX: number, translationY: number) =>
   });
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  // Holds the clip's position poll still. Gestures report through microtasks, which must run.
+  jest.useFakeTimers({ doNotFake: ["queueMicrotask", "setImmediate", "nextTick"] });
   renderScreen(Gallery);
 });
 
