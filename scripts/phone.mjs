@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { buildAll, cliFile } from "./lib/build.mjs";
-import { commandOf, main, root } from "./lib/run.mjs";
+import { commandOf, main, root, stopWithParent } from "./lib/run.mjs";
 
 /** Starts a program that ends when this script does, and that ends this script when it does. */
 function companion(args, options) {
@@ -25,6 +25,7 @@ async function startDemo() {
 }
 
 await main(async () => {
+  stopWithParent();
   await buildAll();
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => process.exit(0));
   const port = await startDemo();

@@ -3,7 +3,8 @@ import { main, root } from "./lib/run.mjs";
 
 // npm runs this before it packs the project or installs it from git, and both need the build.
 // It also runs it after installing the packages of a checkout, which does not.
-const { npm_command: command, npm_config_local_prefix: project } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix;
 const packing = command === "pack" || command === "publish" || project !== root;
 
 if (packing) await main(buildAll);

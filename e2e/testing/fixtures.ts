@@ -1,3 +1,4 @@
+/* eslint no-empty-pattern: ["warn", { allowObjectPatternsAsParameters: true }] -- Playwright requires the pattern */
 import { test as base, expect } from "@playwright/test";
 import { DEMO_START, startDemo } from "./demo";
 

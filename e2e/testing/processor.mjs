@@ -23,8 +23,8 @@ export default async function makeProcessor() {
     outcomes.set(call.key, outcome);
     if (outcome.ok) {
       apply?.(call, charge, outcome.reference);
-      const { LEDGER_FILE } = process.env;
-      if (LEDGER_FILE) appendFileSync(LEDGER_FILE, `${op} ${call.amountCents}\n`);
+      const ledger = process.env.LEDGER_FILE;
+      if (ledger) appendFileSync(ledger, `${op} ${call.amountCents}\n`);
     }
     return outcome;
   };

@@ -70,3 +70,13 @@ export const main = (work) =>
     console.error(`\n${error.message}`);
     process.exit(1);
   });
+
+/** npm passes a signal to the shell that it ran us in, which dies without passing it on. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, "SIGTERM");
+  }, 200).unref();
+}
