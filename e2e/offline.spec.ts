@@ -51,8 +51,9 @@ test("with the server gone, a restart still shows the grid, a profile and the bo
   await page.getByTestId("vendor-card").click();
   await saved(page, "Twenty years in the water");
   await page.goBack();
-  await page.getByRole("tab", { name: "Active" }).click();
   await saved(page, booking.paymentIntentId);
+  await page.getByRole("tab", { name: "Active" }).click();
+  await expect(page.getByText(/La Jolla Shores/).first()).toBeVisible();
 
   await demo.stop("SIGKILL");
   await expect(banner(page)).toBeVisible();

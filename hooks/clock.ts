@@ -9,6 +9,8 @@ export function useServerNow(everyMs = 1000) {
     const tick = () => setNow(serverNow());
     const timer = setInterval(tick, everyMs);
     const unsubscribe = onClockJump(tick);
+    // The clock may have jumped since the first render.
+    tick();
     return () => {
       clearInterval(timer);
       unsubscribe();

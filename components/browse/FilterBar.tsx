@@ -51,6 +51,11 @@ export function FilterBar({ busy }: { busy: boolean }) {
 const styles = StyleSheet.create({
   bar: { gap: 6, marginBottom: -space.xs },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  end: { marginLeft: "auto", minWidth: size.target },
-  reset: { minHeight: size.target, alignItems: "center", justifyContent: "center" },
+  end: { marginLeft: "auto" },
+  reset: {
+    minWidth: size.target,
+    minHeight: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

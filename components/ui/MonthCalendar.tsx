@@ -18,6 +18,8 @@ interface Props {
   isDisabled?: (date: string) => boolean;
   /** What a mark means, for screen readers. */
   markLabel?: string;
+  /** Strikes selected days through, for when selecting means blocking. */
+  crossOut?: boolean;
 }
 
 const weekdays = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
@@ -41,6 +43,7 @@ export function MonthCalendar({
   isMarked,
   isDisabled,
   markLabel = "has openings",
+  crossOut = false,
 }: Props) {
   const styles = useStyles();
   const anchor = typeof selected === "string" ? selected : min;
@@ -49,6 +52,8 @@ export function MonthCalendar({
   const month = paged?.anchor === anchor ? paged.month : monthOf(anchor);
   const page = (months: number) =>
     setPaged({ anchor, month: firstDayOf(month).plus({ months }).toFormat("yyyy-MM") });
+
+  const chosenInk = crossOut ? "page" : "onGold";
 
   function renderDay(day: DateTime) {
     const date = day.toFormat("yyyy-MM-dd");
@@ -67,11 +72,18 @@ export function MonthCalendar({
         onPress={() => onSelect(date)}
         style={styles.cell}
       >
-        <View style={[styles.disc, marked && styles.marked, chosen && styles.chosen]}>
+        <View
+          style={[
+            styles.disc,
+            marked && styles.marked,
+            chosen && (crossOut ? styles.crossed : styles.chosen),
+          ]}
+        >
           <Text
             variant={marked || chosen ? "bodyStrong" : "body"}
-            color={chosen ? "onGold" : marked ? "goldText" : disabled ? "muted" : "text"}
+            color={chosen ? chosenInk : marked ? "goldText" : disabled ? "muted" : "text"}
             maxFontSizeMultiplier={1.3}
+            style={chosen && crossOut && styles.struck}
           >
             {day.day}
           </Text>
@@ -129,5 +141,7 @@ const useStyles = makeStyles((palette) => ({
     justifyContent: "center",
   },
   marked: { backgroundColor: palette.goldWash },
+  crossed: { backgroundColor: palette.text },
+  struck: { textDecorationLine: "line-through" },
   chosen: { backgroundColor: palette.gold },
 }));

@@ -5,6 +5,7 @@ import { FilterBar } from "@/components/browse/FilterBar";
 import { VendorTile, VendorTileSkeletons } from "@/components/browse/VendorTile";
 import { PagedList } from "@/components/ui";
 import type { VendorCard } from "@/domain/wire/browse";
+import { useBookings } from "@/hooks/bookings";
 import { useDebounced } from "@/hooks/debounce";
 import { useVendorGrid } from "@/hooks/vendorGrid";
 import { clearFilters, isFiltered, useFilters } from "@/stores/filters";
@@ -16,6 +17,8 @@ export function Home() {
   const grid = useVendorGrid({ ...filters, search: filters.search && settledSearch });
   const list = useRef<FlashListRef<VendorCard>>(null);
   useScrollToTop(list);
+  // Saves the bookings for use offline, even if Active is never opened.
+  useBookings("active");
 
   // The map changes the beach while Home may be scrolled far down the old results.
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters.beachId]);
