@@ -1,11 +1,10 @@
 import { and, eq, isNull } from "drizzle-orm";
 import type { ReportKind } from "@/domain/moderation";
 import { named } from "@/server/auth/people";
-import { eraseMessage } from "@/server/chat/erase";
+import { eraseMessage, eraseMessages } from "@/server/chat/erase";
 import type { Tx } from "@/server/context";
 import type { ReportRow } from "@/server/db/schema/admin";
 import { reviews } from "@/server/db/schema/bookings";
-import { messages } from "@/server/db/schema/chat";
 import { users } from "@/server/db/schema/users";
 import { detachMedia } from "@/server/media/attach";
 import { notify } from "@/server/notifications/notify";
@@ -27,15 +26,6 @@ async function lockIdentity(tx: Tx, userId: string) {
     if (user?.avatarMediaId) await detachMedia(tx, [user.avatarMediaId], "avatar");
     tx.changed([userId], "me");
   };
-}
-
-async function eraseMessages(tx: Tx, sent: { threadId: string; senderId: string }) {
-  const { id, threadId, senderId, erased } = messages;
-  const theirs = await tx.db
-    .select({ id })
-    .from(messages)
-    .where(and(eq(threadId, sent.threadId), eq(senderId, sent.senderId), eq(erased, false)));
-  for (const message of theirs) await eraseMessage(tx, message.id);
 }
 
 const tellVendor = (tx: Tx, id: string, title: string) =>
