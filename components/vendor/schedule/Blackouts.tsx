@@ -40,10 +40,11 @@ export function Blackouts({ profile }: { profile: OwnProfile }) {
           isDisabled={() => !online}
           isMarked={(date) => profile.bookedDates.includes(date)}
           markLabel="has a booking"
+          crossOut
         />
         {profile.bookedDates.length > 0 && (
           <Text variant="small" color="muted" align="center">
-            Solid dates are off. Tinted dates have a booking.
+            Crossed-out dates are off. Gold dates have a booking.
           </Text>
         )}
       </Card>
