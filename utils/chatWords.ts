@@ -1,4 +1,5 @@
-import { addDays, dateOf, type LocalDate } from "@/domain/time";
+import { DateTime } from "luxon";
+import { addDays, dateOf, type LocalDate, ZONE } from "@/domain/time";
 import { dayLabel, longDayLabel, timeLabel } from "@/domain/wording";
 
 export const ERASED = "Message removed";
@@ -8,10 +9,12 @@ const daysBack = (date: LocalDate, today: LocalDate) =>
 
 const isThisYear = (date: LocalDate, today: LocalDate) => date.slice(0, 4) === today.slice(0, 4);
 
-/** `Today`, `Yesterday`, `Saturday, January 9`, with the year if it is another. */
+/** `Today`, `Yesterday`, `Saturday, January 9`, with the year or the zone if ours differ. */
 export function dayHeading(date: LocalDate, today: LocalDate) {
   const year = isThisYear(date, today) ? "" : `, ${date.slice(0, 4)}`;
-  return daysBack(date, today) ?? longDayLabel(date) + year;
+  const onPhone = DateTime.fromISO(`${date}T12:00`);
+  const zone = onPhone.offset === onPhone.setZone(ZONE).offset ? "" : " · San Diego time";
+  return (daysBack(date, today) ?? longDayLabel(date) + year) + zone;
 }
 
 /** `9:30 AM`, `Yesterday`, `Sat`, `Jan 9`, `Jan 9, 2026` */
