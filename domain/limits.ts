@@ -26,7 +26,6 @@ export const MAX_DELIVERED_ITEMS = 300;
 export const STEP_MIN = 30;
 export const DURATIONS_MIN = [60, 90, 120, 150, 180, 210, 240] as const;
 export const SHORTEST_SESSION_MIN = 60;
-export const LONGEST_SESSION_MIN = 240;
 export const DAYS_AHEAD = 60;
 export const MAX_SLOT_DAYS = 62;
 export const MAX_LESSONS = 10;

@@ -109,7 +109,6 @@ export function readStorageSettings(environment: Environment) {
   const values = read(Storage, environment);
   return { ...storage(values), databaseUrl: values.DATABASE_URL };
 }
-export type StorageSettings = ReturnType<typeof readStorageSettings>;
 
 export function readDemoSettings(environment: Environment, { lan = false }) {
   const values = read(Demo, environment);
@@ -140,4 +139,3 @@ export function readLiveSettings(environment: Environment) {
     processorPath: resolve(values.PAYMENT_PROCESSOR),
   };
 }
-export type LiveSettings = ReturnType<typeof readLiveSettings>;
