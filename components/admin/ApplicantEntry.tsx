@@ -38,8 +38,9 @@ const DECISION_WORDS: Record<Decision, Omit<Action, "question" | "run">> = {
   },
 };
 
-function standing({ approval, visible }: Applicant): { label: string; tone: BadgeTone } {
-  if (approval === "pending") return { label: "Pending", tone: "gold" };
+function standing({ approval, visible, appliedAt }: Applicant): { label: string; tone: BadgeTone } {
+  if (approval === "pending")
+    return { label: `Pending since ${dayLabel(appliedAt)}`, tone: "gold" };
   if (approval === "rejected") return { label: "Rejected", tone: "neutral" };
   if (approval === "suspended") return { label: "Suspended", tone: "error" };
   return visible
@@ -54,7 +55,6 @@ export function ApplicantEntry({ vendor }: { vendor: Applicant }) {
   const facts = [
     type && TYPE_LABELS[type],
     hourlyRateCents > 0 && `${shortDollars(hourlyRateCents)}/h`,
-    `Applied ${dayLabel(vendor.appliedAt)}`,
   ];
   const actions = decisionsFor(vendor.approval).map((decision) => ({
     ...DECISION_WORDS[decision],
@@ -65,7 +65,7 @@ export function ApplicantEntry({ vendor }: { vendor: Applicant }) {
   return (
     <Entry
       title={displayName}
-      subtitle={`${facts.filter(Boolean).join(" · ")}\n${vendor.email}`}
+      subtitle={[facts.filter(Boolean).join(" · "), vendor.email].filter(Boolean).join("\n")}
       leading={<Avatar name={displayName} url={vendor.avatarUrl} />}
       onPress={() => navigation.navigate("VendorProfile", { vendorId: vendor.id })}
     >

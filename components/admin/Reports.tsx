@@ -34,7 +34,7 @@ function ReportEntry({ report }: { report: Report }) {
   return (
     <Entry
       title={subject.displayName}
-      subtitle={`Reported ${REPORT_LABELS[kind]} · ${whenLabel(report.createdAt)}`}
+      subtitle={`Reported ${REPORT_LABELS[kind]}\n${whenLabel(report.createdAt)}`}
       leading={<Avatar name={subject.displayName} url={subject.avatarUrl} />}
       onPress={subject.hasProfile ? openProfile : undefined}
     >

@@ -62,7 +62,7 @@ export function SkillLevelChoice() {
   const choose = (level: SkillLevel | null) =>
     update.mutate({ skillLevel: level }, { onSuccess: () => chooseLevel(level) });
   return (
-    <Section title="Skill level" hint="Vendors see it when you book, and Home suggests by it.">
+    <Section title="Skill level" hint="Vendors see it when you book.">
       <LevelChips
         wrap
         value={update.isPending ? (update.variables.skillLevel ?? null) : skillLevel}
