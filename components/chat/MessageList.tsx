@@ -35,7 +35,11 @@ export function MessageList({ thread, messages, ref }: Props) {
   const { peer } = thread;
   const today = useToday();
   const typing = useChat((chat) => !!chat.typing[thread.id]) && !thread.closed;
-  const [opened] = useState(() => ({ readSeq: thread.readSeq, at: serverNow() }));
+  const [opened] = useState(() => ({
+    readSeq: thread.readSeq,
+    lastSeq: stored.at(-1)?.seq ?? 0,
+    at: serverNow(),
+  }));
   const [optionsFor, setOptionsFor] = useState<string>();
   const [pictureOpen, setPictureOpen] = useState<string>();
   const scroll = useThreadScroll({ seq: stored.at(-1)?.seq ?? 0, typing });

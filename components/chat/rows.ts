@@ -87,9 +87,11 @@ export function toRows({ thread, stored, outgoing, firstUnreadId }: Sources): Me
 export function firstUnreadIn(
   held: Message[],
   peerId: string,
-  opened: { readSeq: number; at: number },
+  opened: { readSeq: number; lastSeq: number; at: number },
 ) {
   const first = held.find(({ seq, senderId }) => senderId === peerId && seq > opened.readSeq);
-  if (!first || Date.parse(first.sentAt) > opened.at) return undefined;
+  // `lastSeq` may be stale, and just after a launch `at` is still by the phone's own clock.
+  if (!first || (first.seq > opened.lastSeq && Date.parse(first.sentAt) > opened.at))
+    return undefined;
   return first !== held[0] || first.seq === opened.readSeq + 1 ? first : undefined;
 }

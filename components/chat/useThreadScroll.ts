@@ -5,6 +5,8 @@ import type { MessageRow } from "./rows";
 /** Further than this from the newest message, the reader is looking at something else. */
 const AWAY_PX = 120;
 const MEASURE_AGAIN_MS = 30;
+/** Leaves room above for context, and for a pinned booking that loads later. */
+const NEAR_TOP = 0.75;
 // Nothing counts as seen until the list is in place, which `useOpeningAt` reports as an interaction.
 const VIEWABILITY = {
   waitForInteraction: true,
@@ -39,7 +41,7 @@ export function useThreadScroll<Snapshot>(snapshot: Snapshot) {
   };
 }
 
-/** Opens the list with this row at the top of the screen, or without one at the newest. */
+/** Opens the list with this row near the top of the screen, or without one at the newest. */
 export function useOpeningAt(
   list: { current: FlatList<MessageRow> | null },
   rows: MessageRow[],
@@ -50,7 +52,7 @@ export function useOpeningAt(
 
   const place = useEffectEvent(() => {
     unmeasured.current = false;
-    if (index > 0) list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
+    if (index > 0) list.current?.scrollToIndex({ index, viewPosition: NEAR_TOP, animated: false });
     return !unmeasured.current;
   });
 
