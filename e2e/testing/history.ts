@@ -44,7 +44,10 @@ export async function readHistory(server, tokens) {
   };
 
   const profile = await surfer.get(`/vendors/${(await vendor.get("/me")).id}`);
-  const bookings = [...(await items("/bookings?segment=active")), ...(await items("/bookings?segment=history"))];
+  const bookings = [
+    ...(await items("/bookings?segment=active")),
+    ...(await items("/bookings?segment=history")),
+  ];
   const past = bookings.find(({ status }) => status === "completed");
   const { deliveredMedia } = await surfer.get(`/bookings/${past.id}`);
   const [thread] = await items("/threads");
@@ -53,7 +56,9 @@ export async function readHistory(server, tokens) {
 
   return {
     profile: pick(profile, "displayName", "type", "hourlyRateCents", "ratingAvg", "visible"),
-    reviews: (await items(`/vendors/${profile.id}/reviews`)).map((row) => pick(row, "stars", "comment")),
+    reviews: (await items(`/vendors/${profile.id}/reviews`)).map((row) =>
+      pick(row, "stars", "comment"),
+    ),
     bookings: bookings.map((row) => pick(row, "id", "status", "startAt", "totalCents")),
     message: pick(message, "id", "body"),
     files: await Promise.all(files.map(({ url }) => hashOf(url))),

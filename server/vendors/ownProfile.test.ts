@@ -2,7 +2,13 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { OwnProfile } from "@/domain/wire/vendors";
 import { upload } from "@/server/media/testing/upload";
-import { beachNamed, bookConfirmed, changeVendor, everyDay, newVendor } from "@/server/testing/market";
+import {
+  beachNamed,
+  bookConfirmed,
+  changeVendor,
+  everyDay,
+  newVendor,
+} from "@/server/testing/market";
 import { sharedTestServer } from "@/server/testing/server";
 
 const server = sharedTestServer();
@@ -86,7 +92,9 @@ test.each([
 test("a meeting point reaches the booking, even after its beach is dropped", async () => {
   const vendor = await newVendor(server);
   const other = (await beachNamed(vendor, "Oceanside Pier")).id;
-  const stray = await vendor.request("PATCH", "/vendors/me", { meetingPoints: { [other]: "Pier" } });
+  const stray = await vendor.request("PATCH", "/vendors/me", {
+    meetingPoints: { [other]: "Pier" },
+  });
   expect(stray.status).toBe(400);
 
   await vendor.patch("/vendors/me", { meetingPoints: { [vendor.beachId]: " Tower 32 " } });

@@ -2,7 +2,14 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
 import { VendorProfile } from "@/domain/wire/vendors";
 import { upload } from "@/server/media/testing/upload";
-import { beachNamed, book, changeVendor, everyDay, holdFor, newVendor } from "@/server/testing/market";
+import {
+  beachNamed,
+  book,
+  changeVendor,
+  everyDay,
+  holdFor,
+  newVendor,
+} from "@/server/testing/market";
 import { sharedTestServer } from "@/server/testing/server";
 import { isoAt } from "@/server/testing/time";
 
