@@ -1,7 +1,16 @@
 import { DateTime } from "luxon";
 import { expect, test } from "vitest";
-import { dateOf, HOUR, isLocalDate, ZONE } from "./time";
+import { dateOf, HOUR, isLocalDate, iso, ZONE } from "./time";
 import { dayLabel, durationLabel, whenLabel } from "./wording";
+
+test("iso writes any instant as toISOString does", () => {
+  const instants = [0, -1, 0.9, -0.9, 999, 59_999, 86_399_999, 10 ** 14, 8.64e15, -8.64e15];
+  for (let step = 0; step < 70_000; step++) instants.push(1.8e12 + step * 7_200_001 + 0.5);
+  expect(instants.filter((instant) => iso(instant) !== new Date(instant).toISOString())).toEqual(
+    [],
+  );
+  expect(() => iso(NaN)).toThrow(RangeError);
+});
 
 test("every hour of a year, and the moment before it, falls on its San Diego date", () => {
   const wrong = [];

@@ -8,7 +8,28 @@ export const DAY = 24 * HOUR;
 /** A San Diego calendar date, `YYYY-MM-DD`. Instants are milliseconds since the epoch. */
 export type LocalDate = string;
 
-export const iso = (instant: number) => new Date(instant).toISOString();
+const DAYS_KEPT = 4096;
+const isoDates = new Map<number, string>();
+const twoDigits = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, "0"));
+const isoMinutes = twoDigits
+  .slice(0, 24)
+  .flatMap((hour) => twoDigits.map((minute) => `${hour}:${minute}:`));
+
+/** Gives what `toISOString` does, several times as fast: 60 days of slots hold a thousand instants. */
+export function iso(instant: number): string {
+  const whole = Math.trunc(instant);
+  const day = Math.floor(whole / DAY);
+  let date = isoDates.get(day);
+  if (!date) {
+    if (isoDates.size >= DAYS_KEPT) isoDates.clear();
+    isoDates.set(day, (date = new Date(whole).toISOString().slice(0, -"00:00:00.000Z".length)));
+  }
+  const time = whole - day * DAY;
+  const rest = time % MINUTE;
+  const seconds = rest === 0 ? "00.000Z" : `${(rest / 1000).toFixed(3).padStart(6, "0")}Z`;
+  return date + isoMinutes[(time - rest) / MINUTE] + seconds;
+}
+
 export const isoOrNull = (instant: number | null) => (instant === null ? null : iso(instant));
 
 export interface CalendarDay {
@@ -26,7 +47,6 @@ export interface CalendarDay {
 
 // Asking the zone database costs more than cutting a day's slots, and its answers never change.
 const days = new Map<number, CalendarDay>();
-const DAYS_KEPT = 4096;
 
 export function calendarDay(number: number): CalendarDay {
   let day = days.get(number);

@@ -1,9 +1,10 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import { searchForm } from "@/domain/text";
 import { iso } from "@/domain/time";
 import type { User } from "@/domain/wire/account";
 import type { Person } from "@/domain/wire/common";
 import type { Tx } from "@/server/context";
+import { prepared } from "@/server/db/database";
 import { type UserRow, users } from "@/server/db/schema/users";
 import { publicThumbUrl } from "@/server/media/links";
 import { signedOut } from "./tokens";
@@ -33,13 +34,18 @@ export const toUser = (user: UserRow): User => ({
   createdAt: iso(user.createdAt),
 });
 
-/** Locks the caller's own row. Where a vendor's row is locked too, this one comes first. */
-export async function lockUser(tx: Tx, id: string): Promise<UserRow> {
-  const [user] = await tx.db
+const lock = prepared((db) =>
+  db
     .select()
     .from(users)
-    .where(and(eq(users.id, id), isNull(users.deletedAt)))
-    .for("no key update");
+    .where(and(eq(users.id, sql.placeholder("id")), isNull(users.deletedAt)))
+    .for("no key update")
+    .prepare("lock_user"),
+);
+
+/** Locks the caller's own row. Where a vendor's row is locked too, this one comes first. */
+export async function lockUser(tx: Tx, id: string): Promise<UserRow> {
+  const [user] = await lock(tx.db).execute({ id });
   if (!user) throw signedOut();
   return user;
 }

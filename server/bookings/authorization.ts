@@ -5,14 +5,14 @@ import { totalOf } from "@/domain/money";
 import { MINUTE } from "@/domain/time";
 import { blockBetween } from "@/server/auth/blocks";
 import type { Tx } from "@/server/context";
-import { type Db, only, prepared } from "@/server/db/database";
+import { type Db, only, placeholders, prepared } from "@/server/db/database";
 import { beaches } from "@/server/db/schema/beaches";
-import { bookings, type HoldRow, holds } from "@/server/db/schema/bookings";
+import { type BookingRow, bookings, type HoldRow, holds } from "@/server/db/schema/bookings";
 import { type OperationRow, paymentOperations } from "@/server/db/schema/payments";
 import { type VendorRow, vendors } from "@/server/db/schema/vendors";
 import { conflict, notFound, Refusal } from "@/server/http/refusals";
 import { order } from "@/server/payments/operations";
-import { blocked } from "./hold";
+import { agreedTerms, blocked } from "./hold";
 import { tellOfRequest } from "./notices";
 import { slotGone } from "./openings";
 import { apply } from "./transition";
@@ -57,14 +57,25 @@ function obstacle({ hold, vendorVisible, isBlocked }: HoldFacts, now: number, la
   return hold.lessons.some(({ startAt }) => startAt <= now) ? slotGone() : undefined;
 }
 
-const setState = (tx: Tx, id: string, state: HoldRow["state"], refusal?: Refusal) =>
-  tx.db
+const updateHold = prepared((db) =>
+  db
     .update(holds)
     .set({
-      state,
-      refusal: refusal && { status: refusal.status, code: refusal.code, message: refusal.message },
+      state: sql`${sql.placeholder("state")}`,
+      refusal: sql`coalesce(${sql.placeholder("refusal")}::text::jsonb, refusal)`,
     })
-    .where(eq(holds.id, id));
+    .where(eq(holds.id, sql.placeholder("id")))
+    .prepare("set_hold_state"),
+);
+
+const setState = (tx: Tx, id: string, state: HoldRow["state"], refusal?: Refusal) =>
+  updateHold(tx.db).execute({
+    id,
+    state,
+    refusal: refusal
+      ? JSON.stringify({ status: refusal.status, code: refusal.code, message: refusal.message })
+      : null,
+  });
 
 const authorizationsOf = (db: Db, { lessons }: HoldRow) =>
   db
@@ -142,6 +153,19 @@ export async function concludePayment(
   return releases.length > 0 ? order(tx, releases) : [];
 }
 
+const insertBooking = prepared((db) =>
+  db
+    .insert(bookings)
+    .values({
+      ...agreedTerms,
+      ...placeholders("id", "createdAt", "startAt", "endAt", "dueAt", "paymentIntentId"),
+      ...placeholders("seriesId", "lessonNumber", "lessonCount", "timeline"),
+      status: "requested",
+    })
+    .returning()
+    .prepare("insert_booking"),
+);
+
 async function createBookings(
   tx: Tx,
   vendor: VendorRow,
@@ -150,25 +174,23 @@ async function createBookings(
 ) {
   const { lessons, durationMin } = hold;
   const createdAt = tx.now;
-  const created = await tx.db
-    .insert(bookings)
-    .values(
-      lessons.map(({ id, startAt }, index) => ({
-        ...hold,
-        id,
-        status: "requested" as const,
-        createdAt,
-        startAt,
-        endAt: endOf({ startAt, durationMin }),
-        dueAt: answerBy({ createdAt, startAt }),
-        seriesId: lessons.length > 1 ? hold.id : null,
-        lessonNumber: index + 1,
-        lessonCount: lessons.length,
-        paymentIntentId: answers.find(({ bookingId }) => bookingId === id)?.reference ?? "",
-        timeline: [{ event: "requested" as const, at: createdAt, by: "surfer" as const }],
-      })),
-    )
-    .returning();
+  const created: BookingRow[] = [];
+  for (const [index, { id, startAt }] of lessons.entries()) {
+    const rows = await insertBooking(tx.db).execute({
+      ...hold,
+      id,
+      createdAt,
+      startAt,
+      endAt: endOf({ startAt, durationMin }),
+      dueAt: answerBy({ createdAt, startAt }),
+      seriesId: lessons.length > 1 ? hold.id : null,
+      lessonNumber: index + 1,
+      lessonCount: lessons.length,
+      paymentIntentId: answers.find(({ bookingId }) => bookingId === id)?.reference ?? "",
+      timeline: [{ event: "requested", at: createdAt, by: "surfer" }],
+    });
+    created.push(only(rows));
+  }
   tx.changed([hold.surferId, hold.vendorId], "bookings", "slots");
 
   const captures: OperationRow[] = [];

@@ -9,7 +9,7 @@ import type { Hold } from "@/domain/wire/checkout";
 import { blockBetween } from "@/server/auth/blocks";
 import { lockUser } from "@/server/auth/people";
 import { type Tx, transact } from "@/server/context";
-import { type Db, only, prepared } from "@/server/db/database";
+import { type Db, only, placeholders, prepared } from "@/server/db/database";
 import { type HoldRow, holds } from "@/server/db/schema/bookings";
 import type { Call } from "@/server/http/handler";
 import { badField, conflict, forbidden, notFound } from "@/server/http/refusals";
@@ -25,14 +25,48 @@ export const blocked = () =>
   forbidden("You can't book this vendor while one of you has blocked the other.", "blocked");
 const idTaken = () => conflict("id_taken", "That id was already used for a different booking.");
 
-export const dropOpenHolds = (db: Db, surferId: string, id?: string) =>
+const onlyId = sql`${placeholder("id")}::uuid`;
+const dropOpen = prepared((db) =>
   db
     .update(holds)
     .set({ state: "dropped" })
     .where(
-      and(eq(holds.surferId, surferId), sql`state = 'open'`, id ? eq(holds.id, id) : undefined),
+      and(
+        eq(holds.surferId, placeholder("surferId")),
+        sql`state = 'open' and id = coalesce(${onlyId}, id)`,
+      ),
     )
-    .returning({ id: holds.id });
+    .returning({ id: holds.id })
+    .prepare("drop_open_holds"),
+);
+
+export const dropOpenHolds = (db: Db, surferId: string, id: string | null = null) =>
+  dropOpen(db).execute({ surferId, id });
+
+/** What a hold hands on to its bookings. */
+export const agreedTerms = placeholders(
+  "surferId",
+  "vendorId",
+  "vendorType",
+  "beachId",
+  "durationMin",
+  "note",
+  "priceCents",
+  "feeCents",
+);
+
+const insertHold = prepared((db) =>
+  db
+    .insert(holds)
+    .values({
+      ...agreedTerms,
+      ...placeholders("id", "lessons", "createdAt", "expiresAt"),
+      state: "open",
+    })
+    .onConflictDoNothing()
+    .returning()
+    .prepare("insert_hold"),
+);
 
 const background = prepared((db) =>
   db
@@ -85,28 +119,23 @@ async function takeHold(tx: Tx, surferId: string, request: Request): Promise<Hol
   if (closed.length > 0) throw slotGone(closed.map((index) => `startAts.${index}`));
 
   const { priceCents, feeCents } = quote(vendor.hourlyRateCents, durationMin);
-  const [hold] = await tx.db
-    .insert(holds)
-    .values({
-      id,
-      surferId,
-      vendorId,
-      vendorType: vendor.type,
-      beachId,
-      durationMin,
-      note,
-      priceCents,
-      feeCents,
-      lessons: inOrder(startAts).map((startAt, index) => ({
-        id: index ? randomUUID() : id,
-        startAt,
-      })),
-      state: "open",
-      createdAt: tx.now,
-      expiresAt: tx.now + HOLD_MIN * MINUTE,
-    })
-    .onConflictDoNothing()
-    .returning();
+  const [hold] = await insertHold(tx.db).execute({
+    id,
+    surferId,
+    vendorId,
+    vendorType: vendor.type,
+    beachId,
+    durationMin,
+    note: note ?? null,
+    priceCents,
+    feeCents,
+    lessons: inOrder(startAts).map((startAt, index) => ({
+      id: index ? randomUUID() : id,
+      startAt,
+    })),
+    createdAt: tx.now,
+    expiresAt: tx.now + HOLD_MIN * MINUTE,
+  });
   if (!hold) throw idTaken();
   return hold;
 }

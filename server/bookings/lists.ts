@@ -4,7 +4,8 @@ import { iso } from "@/domain/time";
 import type { Caller } from "@/server/auth/tokens";
 import type { Context } from "@/server/context";
 import { only, prepared } from "@/server/db/database";
-import { bookings, isActive } from "@/server/db/schema/bookings";
+import { pageLimit, rowByRow } from "@/server/db/planning";
+import { bookings, isActive, isOwed, isPaid } from "@/server/db/schema/bookings";
 import type { Handlers } from "@/server/http/handler";
 import { FROM_HIGHEST, FROM_LOWEST, readCursor, toPage } from "@/server/http/paging";
 import { selectBookings, toBooking } from "./view";
@@ -20,7 +21,7 @@ function listOf(name: string, party: Party, filter: SQL | undefined, soonestFirs
     selectBookings(db)
       .where(and(eq(bookings[`${party}Id`], placeholder("userId")), filter, beyondCursor))
       .orderBy(direction(bookings.startAt), direction(bookings.id))
-      .limit(placeholder("limit"))
+      .limit(pageLimit)
       .prepare(`${party}_bookings_${name}`),
   );
   return async (
@@ -47,8 +48,8 @@ function listOf(name: string, party: Party, filter: SQL | undefined, soonestFirs
 }
 
 const peerId = sql`${placeholder("peerId")}::uuid`;
-const narrowed = sql`status = any(${placeholder("statuses")}::text[])
-  and (${peerId} is null or ${peerId} in (${bookings.surferId}, ${bookings.vendorId}))`;
+const narrowed = rowByRow(sql`status = any(${placeholder("statuses")}::text[])
+  and (${peerId} is null or ${peerId} in (${bookings.surferId}, ${bookings.vendorId}))`);
 
 const listsOf = (party: Party) => ({
   active: listOf("active", party, and(isActive, narrowed), true),
@@ -57,8 +58,6 @@ const listsOf = (party: Party) => ({
 const lists = { surfer: listsOf("surfer"), vendor: listsOf("vendor") };
 
 const isUpcoming = sql`${isActive} and status <> 'requested'`;
-const isOwed = sql`payout_cents > paid_out_cents`;
-const isPaid = sql`paid_out_cents > 0`;
 
 const earnings = {
   upcoming: listOf("upcoming", "vendor", isUpcoming, true),

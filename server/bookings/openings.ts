@@ -1,8 +1,8 @@
-import { and, eq, inArray, lte, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, lte, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { isOpenStart, spanOf } from "@/domain/slots";
 import { dateOf, type LocalDate } from "@/domain/time";
 import type { Tx } from "@/server/context";
-import { type Db, only } from "@/server/db/database";
+import { type Db, only, prepared } from "@/server/db/database";
 import { holds } from "@/server/db/schema/bookings";
 import { Refusal } from "@/server/http/refusals";
 import { agendaFor, NOBODY } from "@/server/vendors/agenda";
@@ -19,14 +19,22 @@ export const slotGone = (paths: string[] = []) =>
   );
 
 /** Skips a hold that is being paid for at this very moment; it then goes on blocking. */
-export function dropLapsedHolds(db: Db, now: number, among?: SQL) {
+export function dropLapsedHolds(db: Db, now: number | Placeholder, among?: SQL) {
   const lapsed = db
     .select({ id: holds.id })
     .from(holds)
-    .where(and(sql`state = 'open'`, lte(holds.expiresAt, now), among))
+    .where(and(sql`state = 'open'`, lte(holds.expiresAt, sql.param(now, holds.expiresAt)), among))
     .for("update", { skipLocked: true });
   return db.update(holds).set({ state: "dropped" }).where(inArray(holds.id, lapsed));
 }
+
+const dropVendorsLapsedHolds = prepared((db) =>
+  dropLapsedHolds(
+    db,
+    sql.placeholder("now"),
+    eq(holds.vendorId, sql.placeholder("vendorId")),
+  ).prepare("drop_lapsed_holds"),
+);
 
 interface Session {
   vendorId: string;
@@ -62,7 +70,7 @@ export async function closedStarts(
   session: Session,
   startAts: number[],
 ): Promise<number[]> {
-  await dropLapsedHolds(tx.db, tx.now, eq(holds.vendorId, session.vendorId));
+  await dropVendorsLapsedHolds(tx.db).execute({ now: tx.now, vendorId: session.vendorId });
   // Every hold that is left blocks, whatever its expiry.
   const view = { from: dateOf(Math.min(...startAts)), to: dateOf(Math.max(...startAts)), now: 0 };
   const { agenda, beach } = await agendaOf(tx.db, session, view);

@@ -1,5 +1,7 @@
+import { type Placeholder, sql } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 import type { Pool } from "pg";
+import { withRowReader } from "./rowReader";
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
@@ -17,10 +19,17 @@ export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => S
   const built = new WeakMap<Db, Statement>();
   return (db) => {
     let statement = built.get(db);
-    if (!statement) built.set(db, (statement = build(db)));
+    if (!statement) built.set(db, (statement = withRowReader(build(db))));
     return statement;
   };
 }
+
+/** Values for a prepared insert, each under its column's name. Not for instants or JSON that may be null. */
+export const placeholders = <Name extends string>(...names: Name[]) =>
+  Object.fromEntries(names.map((name) => [name, sql.placeholder<string>(name)])) as Record<
+    Name,
+    Placeholder
+  >;
 
 /** The row of a statement that always returns one. */
 export function only<Row>(rows: Row[]): Row {

@@ -2,7 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import type { NotificationKind } from "@/domain/notifications";
 import { MINUTE } from "@/domain/time";
 import type { Tx } from "@/server/context";
-import type { Db } from "@/server/db/database";
+import { type Db, placeholders, prepared } from "@/server/db/database";
 import { isCollapsible, notifications } from "@/server/db/schema/notifications";
 import { users } from "@/server/db/schema/users";
 
@@ -19,16 +19,11 @@ export interface Notice {
   body: string;
 }
 
-export async function notify(tx: Tx, notices: Notice[]) {
-  if (notices.length === 0) return;
-  await tx.db
+const insert = prepared((db) =>
+  db
     .insert(notifications)
     .values(
-      notices.map((notice) => ({
-        ...notice,
-        createdAt: tx.now,
-        mailAt: tx.now + (notice.kind === "message" ? MAIL_MESSAGE_AFTER : 0),
-      })),
+      placeholders("userId", "kind", "refId", "aboutId", "title", "body", "createdAt", "mailAt"),
     )
     .onConflictDoUpdate({
       target: [notifications.userId, notifications.kind, notifications.refId],
@@ -38,11 +33,16 @@ export async function notify(tx: Tx, notices: Notice[]) {
         body: sql`excluded.body`,
         createdAt: sql`excluded.created_at`,
       },
-    });
-  tx.changed(
-    notices.map((notice) => notice.userId),
-    "notifications",
-  );
+    })
+    .prepare("insert_notification"),
+);
+
+export async function notify(tx: Tx, notices: Notice[]) {
+  for (const { aboutId = null, ...notice } of notices) {
+    const mailAt = tx.now + (notice.kind === "message" ? MAIL_MESSAGE_AFTER : 0);
+    await insert(tx.db).execute({ ...notice, aboutId, createdAt: tx.now, mailAt });
+    tx.changed([notice.userId], "notifications");
+  }
 }
 
 export const titleWithName = (title: string, name: string | null) =>

@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte, type SQLWrapper, sql } from "drizzle-orm";
 import { HOUR, iso } from "@/domain/time";
 import type { Context, Tx } from "@/server/context";
+import { only, placeholders, prepared } from "@/server/db/database";
 import { type OperationRow, paymentOperations as operations } from "@/server/db/schema/payments";
 import { logProcessorError, withinTime } from "./patience";
 import type { Outcome, PaymentProcessor } from "./processor";
@@ -16,19 +17,27 @@ export type Order = Pick<
   holdId?: string;
 };
 
-/** Commits the intent to move money. The call itself is made after the commit, by `settle`. */
-export const order = (tx: Tx, orders: Order[]): Promise<OperationRow[]> =>
-  tx.db
+const insert = prepared((db) =>
+  db
     .insert(operations)
-    .values(
-      orders.map((one) => ({
-        ...one,
-        state: "undecided" as const,
-        createdAt: tx.now,
-        dueAt: tx.now + FIRST_RETRY_AFTER,
-      })),
-    )
-    .returning();
+    .values({
+      ...placeholders("bookingId", "kind", "holdId", "surferId", "vendorId"),
+      ...placeholders("amountCents", "target", "createdAt", "dueAt"),
+      state: "undecided",
+    })
+    .returning()
+    .prepare("insert_operation"),
+);
+
+/** Commits the intent to move money. The call itself is made after the commit, by `settle`. */
+export async function order(tx: Tx, orders: Order[]): Promise<OperationRow[]> {
+  const times = { createdAt: tx.now, dueAt: tx.now + FIRST_RETRY_AFTER };
+  const ordered = [];
+  for (const one of orders) {
+    ordered.push(only(await insert(tx.db).execute({ holdId: null, ...one, ...times })));
+  }
+  return ordered;
+}
 
 /** While this holds for a booking, its actions are refused and its timers wait. */
 export const isUndecided = (bookingId: SQLWrapper) =>
@@ -75,20 +84,42 @@ function changesFor({ kind, refusals }: OperationRow, outcome: Outcome): Partial
     : { state: "owed", lastError, refusals: refusals + 1 };
 }
 
-/** Stores a decision, and gives nothing if someone else stored it first. */
-export async function storeDecision(tx: Tx, operation: OperationRow, outcome: Outcome) {
-  const [stored] = await tx.db
+const value = (name: string) => sql`${sql.placeholder(name)}`;
+const updateUndecided = prepared((db) =>
+  db
     .update(operations)
-    .set(changesFor(operation, outcome))
+    .set({
+      state: value("state"),
+      reference: sql`coalesce(${value("reference")}, reference)`,
+      lastError: sql`coalesce(${value("lastError")}, last_error)`,
+      refusals: value("refusals"),
+      dueAt: sql`case when ${value("staysDue")} then due_at end`,
+    })
     .where(
       and(
-        eq(operations.bookingId, operation.bookingId),
-        eq(operations.kind, operation.kind),
-        eq(operations.refusals, operation.refusals),
+        eq(operations.bookingId, value("bookingId")),
+        eq(operations.kind, value("kind")),
+        eq(operations.refusals, value("refusalsBefore")),
         eq(operations.state, "undecided"),
       ),
     )
-    .returning();
+    .returning()
+    .prepare("store_decision"),
+);
+
+/** Stores a decision, and gives nothing if someone else stored it first. */
+export async function storeDecision(tx: Tx, operation: OperationRow, outcome: Outcome) {
+  const { bookingId, kind, refusals } = operation;
+  const unchanged = { reference: null, lastError: null, refusals };
+  const { dueAt, ...changes } = changesFor(operation, outcome);
+  const [stored] = await updateUndecided(tx.db).execute({
+    bookingId,
+    kind,
+    refusalsBefore: refusals,
+    staysDue: dueAt !== null,
+    ...unchanged,
+    ...changes,
+  });
   return stored;
 }
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, like, sql } from "drizzle-orm";
+import { and, desc, eq, like, type SQL, sql } from "drizzle-orm";
 import { VENDOR_TYPES } from "@/domain/people";
 import { type Agenda, firstOpening } from "@/domain/slots";
 import { searchForm } from "@/domain/text";
@@ -6,6 +6,7 @@ import { dayOn, type LocalDate } from "@/domain/time";
 import type { VendorCard } from "@/domain/wire/browse";
 import type { Context } from "@/server/context";
 import { containing, type Db, prepared } from "@/server/db/database";
+import { pageLimit, rowByRow } from "@/server/db/planning";
 import { beaches } from "@/server/db/schema/beaches";
 import { users } from "@/server/db/schema/users";
 import { vendors } from "@/server/db/schema/vendors";
@@ -17,11 +18,16 @@ import { cardColumns, toCard } from "./card";
 const { placeholder } = sql;
 const LARGEST_BATCH = 1000;
 
-const matchesFilters = (byName: boolean) =>
+const matchesFilters = (byName: boolean, further?: SQL) =>
   and(
     sql`visible and (rank, ${vendors.id}) < (${placeholder("key")}::bigint, ${placeholder("id")}::uuid)`,
-    sql`${vendors.type} = any(${placeholder("types")}::text[])`,
-    sql`${vendors.beachIds} @> ${placeholder("beachIds")}::uuid[]`,
+    rowByRow(
+      and(
+        sql`${vendors.beachIds} @> ${placeholder("beachIds")}::uuid[]`,
+        sql`${vendors.type} = any(${placeholder("types")}::text[])`,
+        further,
+      ),
+    ),
     byName ? like(users.searchName, placeholder("name")) : undefined,
   );
 
@@ -42,7 +48,7 @@ const cards = bothWays((db, byName) =>
     .innerJoin(users, eq(users.id, vendors.id))
     .where(matchesFilters(byName))
     .orderBy(...bestFirst)
-    .limit(placeholder("limit"))
+    .limit(byName ? placeholder("limit") : pageLimit)
     .prepare(`grid_${byName}`),
 );
 
@@ -51,11 +57,9 @@ const cardsWorkingThatDay = bothWays((db, byName) =>
     .select({ ...gridColumns, ...agendaColumns, beachIds: vendors.beachIds })
     .from(vendors)
     .innerJoin(users, eq(users.id, vendors.id))
-    .where(
-      and(matchesFilters(byName), sql`${vendors.rules} @> ${placeholder("weekday")}::text::jsonb`),
-    )
+    .where(matchesFilters(byName, sql`${vendors.rules} @> ${placeholder("weekday")}::text::jsonb`))
     .orderBy(...bestFirst)
-    .limit(placeholder("limit"))
+    .limit(byName ? placeholder("limit") : pageLimit)
     .prepare(`grid_on_date_${byName}`),
 );
 

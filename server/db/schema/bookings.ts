@@ -28,6 +28,8 @@ const terms = () => ({
 // Written out, with no parameters, so that the planner can match partial indexes to them.
 export const holdBlocks = sql`state in ('open', 'paying')`;
 export const isActive = sql`status in ('requested', 'confirmed', 'in_progress')`;
+export const isOwed = sql`payout_cents > paid_out_cents`;
+export const isPaid = sql`paid_out_cents > 0`;
 
 export const holds = pgTable(
   "holds",
@@ -89,6 +91,10 @@ export const bookings = pgTable(
     index("bookings_surfer_active").on(table.surferId, table.startAt, table.id).where(isActive),
     index("bookings_vendor").on(table.vendorId, table.startAt, table.id),
     index("bookings_surfer").on(table.surferId, table.startAt, table.id),
+    index("bookings_start").on(table.startAt, table.id),
+    index("bookings_owed").on(table.vendorId, table.startAt, table.id).where(isOwed),
+    // Lifetime earnings are summed from this index alone.
+    index("bookings_paid").on(table.vendorId, table.paidOutCents).where(isPaid),
     index("bookings_series")
       .on(table.seriesId)
       .where(sql`series_id is not null`),
