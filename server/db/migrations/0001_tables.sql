@@ -333,6 +333,9 @@ CREATE INDEX "bookings_vendor_active" ON "bookings" USING btree ("vendor_id","st
 CREATE INDEX "bookings_surfer_active" ON "bookings" USING btree ("surfer_id","start_at","id") WHERE status in ('requested', 'confirmed', 'in_progress');--> statement-breakpoint
 CREATE INDEX "bookings_vendor" ON "bookings" USING btree ("vendor_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_surfer" ON "bookings" USING btree ("surfer_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_start" ON "bookings" USING btree ("start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_owed" ON "bookings" USING btree ("vendor_id","start_at","id") WHERE payout_cents > paid_out_cents;--> statement-breakpoint
+CREATE INDEX "bookings_paid" ON "bookings" USING btree ("vendor_id","paid_out_cents") WHERE paid_out_cents > 0;--> statement-breakpoint
 CREATE INDEX "bookings_series" ON "bookings" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "bookings_disputed" ON "bookings" USING btree ("disputed_at","id") WHERE status = 'disputed';--> statement-breakpoint
 CREATE INDEX "bookings_due" ON "bookings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
