@@ -1,6 +1,6 @@
-import { and, desc, eq, isNull, or, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNull, or, type SQL, sql } from "drizzle-orm";
 import type { ReportKind } from "@/domain/moderation";
-import type { Db } from "@/server/db/database";
+import { type Db, prepared } from "@/server/db/database";
 import type { ReportRow } from "@/server/db/schema/admin";
 import { reviews } from "@/server/db/schema/bookings";
 import { messages, threads } from "@/server/db/schema/chat";
@@ -47,15 +47,17 @@ async function latestMessages(db: Db, reporterId: string, which: SQL | undefined
   };
 }
 
-async function findPerson(db: Db, id: string) {
-  const [person] = await db
+const personById = prepared((db) =>
+  db
     .select({ name: users.displayName, avatar: media, vendor: vendors })
     .from(users)
     .leftJoin(media, eq(media.id, users.avatarMediaId))
     .leftJoin(vendors, eq(vendors.id, users.id))
-    .where(and(eq(users.id, id), isNull(users.deletedAt)));
-  return person;
-}
+    .where(and(eq(users.id, sql.placeholder("id")), isNull(users.deletedAt)))
+    .prepare("reported_person"),
+);
+
+const findPerson = async (db: Db, id: string) => (await personById(db).execute({ id }))[0];
 
 /** Each finds nothing once the content is gone, or in a chat that is not the reporter's. */
 export const findReported: Record<

@@ -41,7 +41,8 @@ export async function order(tx: Tx, orders: Order[]): Promise<OperationRow[]> {
 
 /** While this holds for a booking, its actions are refused and its timers wait. */
 export const isUndecided = (bookingId: SQLWrapper) =>
-  sql<boolean>`exists (select from payment_operations where booking_id = ${bookingId} and state = 'undecided')`;
+  // Without the offset, the planner may read every operation once to save a look-up for each row.
+  sql<boolean>`exists (select from payment_operations where booking_id = ${bookingId} and state = 'undecided' offset 0)`;
 
 export const keyOf = ({
   kind,
