@@ -58,7 +58,7 @@ export function BookingSearch({ switcher }: PartProps) {
         <>
           {switcher}
           <SearchField
-            label="Search by name, email or booking id"
+            label="Name, email or booking id"
             value={typed}
             onChangeText={setTyped}
             maxLength={MAX_LENGTH.search}

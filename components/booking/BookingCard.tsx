@@ -5,8 +5,9 @@ import { Avatar, Badge, Card, Tap, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { dollars } from "@/domain/money";
 import type { Booking } from "@/domain/wire/bookings";
+import { dayLabel } from "@/domain/wording";
 import { useMe } from "@/hooks/session";
-import { lessonLabel, peerOf, sessionLabel } from "@/utils/sessionWords";
+import { hoursLabel, lessonLabel, peerOf } from "@/utils/sessionWords";
 import { StatusBadge } from "./StatusBadge";
 
 interface Props {
@@ -40,7 +41,10 @@ export function BookingCard({ booking, children }: Props) {
             </Text>
             {cents > 0 && <Text variant="captionStrong">{dollars(cents)}</Text>}
           </View>
-          <Text variant="caption">{sessionLabel(booking)}</Text>
+          <View style={styles.when}>
+            <Text variant="caption">{dayLabel(booking.startAt)} ·</Text>
+            <Text variant="caption">{hoursLabel(booking)}</Text>
+          </View>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {booking.beachName}
           </Text>
@@ -62,6 +66,8 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   line: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
   name: { flex: 1 },
+  // On a small phone the hours drop to the next line whole.
+  when: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
   foot: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.sm },
 });

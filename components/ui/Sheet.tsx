@@ -50,7 +50,13 @@ export function Sheet({ visible, title, onClose, children, footer }: Props) {
           style={[styles.sheet, { paddingBottom: safe.bottom, transform: [{ translateY }] }]}
         >
           <View style={styles.head}>
-            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="x" label="Close" onPress={onClose} />

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { AdminRecord } from "@/components/admin/AdminRecord";
 import { Beaches } from "@/components/admin/Beaches";
 import { BookingSearch, Disputes } from "@/components/admin/BookingLists";
@@ -6,6 +5,7 @@ import { Reports } from "@/components/admin/Reports";
 import { StuckPayments } from "@/components/admin/StuckPayments";
 import { PendingVendors, VendorSearch } from "@/components/admin/VendorLists";
 import { Chip, ChipRow, OfflineNotice } from "@/components/ui";
+import { useAddressedView } from "@/hooks/addressedView";
 import { useQueueCounts } from "@/hooks/admin";
 
 const PARTS = [
@@ -21,7 +21,11 @@ const PARTS = [
 
 export function Console() {
   const counts = useQueueCounts();
-  const [shown, setShown] = useState<(typeof PARTS)[number]>(PARTS[0]);
+  const [view, setView] = useAddressedView(
+    PARTS.map(({ label }) => label),
+    "Pending",
+  );
+  const shown = PARTS.find(({ label }) => label === view) ?? PARTS[0];
 
   const switcher = (
     <>
@@ -30,10 +34,11 @@ export function Console() {
           const waiting = "queue" in part && counts?.[part.queue];
           return (
             <Chip
+              fitted
               key={part.label}
               label={waiting ? `${part.label} (${waiting})` : part.label}
               selected={part === shown}
-              onPress={() => setShown(part)}
+              onPress={() => setView(part.label)}
             />
           );
         })}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { type ActiveRow, activeRows, plainRow } from "@/components/booking/activeRows";
 import { BookingCard } from "@/components/booking/BookingCard";
@@ -11,6 +10,7 @@ import { type EmptyStateProps, PagedList, Row, RowGroup, Segments, Text } from "
 import { HiddenNotice } from "@/components/vendor/HiddenNotice";
 import { space } from "@/constants/theme";
 import type { Segment } from "@/domain/lifecycle/state";
+import { useAddressedView } from "@/hooks/addressedView";
 import { useBookings, useRequests, useSavedForTheBeach } from "@/hooks/bookings";
 import { useInterruptedPayment } from "@/hooks/interruptedPayment";
 import { useMe } from "@/hooks/session";
@@ -56,7 +56,10 @@ function renderRow(row: ActiveRow) {
 export function Active() {
   const navigation = useNavigation();
   const isVendor = useMe().role === "vendor";
-  const [segment, setSegment] = useState<Segment>("active");
+  const [segment, setSegment] = useAddressedView(
+    segments.map(({ value }) => value),
+    "active",
+  );
   const active = useBookings("active");
   const list = useBookings(segment);
   const requests = useRequests(isVendor && active.hasMore);

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { View } from "react-native";
 import { Avatar, PagedList, Row, RowGroup, Skeleton, Tap, Text } from "@/components/ui";
 import { radius, space } from "@/constants/theme";
@@ -8,9 +7,11 @@ import { dollars, shortDollars } from "@/domain/money";
 import { HOUR } from "@/domain/time";
 import type { Booking } from "@/domain/wire/bookings";
 import { dayLabel } from "@/domain/wording";
+import { useAddressedView } from "@/hooks/addressedView";
 import { type EarningsSegment, useEarnings } from "@/hooks/bookings";
 import { makeStyles } from "@/hooks/theme";
 
+const ORDER = ["upcoming", "owed", "paid"] as const;
 const tiles = {
   upcoming: { label: "Upcoming", about: "Sessions that are confirmed and still to be completed." },
   owed: {
@@ -28,7 +29,7 @@ function progress({ status, beachName, receipt: { payoutAt, paidOutCents } }: Bo
 export function Earnings() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const [segment, setSegment] = useState<EarningsSegment>("upcoming");
+  const [segment, setSegment] = useAddressedView(ORDER, "upcoming");
   const list = useEarnings(segment);
   const opening = useEarnings("upcoming");
   const totals = (list.firstPage ?? opening.firstPage)?.totals;
@@ -70,7 +71,7 @@ export function Earnings() {
       header={
         <>
           <View role="tablist" style={styles.tiles}>
-            {(["upcoming", "owed", "paid"] as const).map(renderTile)}
+            {ORDER.map(renderTile)}
           </View>
           <Text variant="caption" color="muted">
             {tiles[segment].about}

@@ -6,11 +6,12 @@ import { Actions } from "@/components/vendor/profile/Actions";
 import { Hero, HERO_HEIGHT } from "@/components/vendor/profile/Hero";
 import { OpeningStrip } from "@/components/vendor/profile/OpeningStrip";
 import { Portfolio, PortfolioSkeleton } from "@/components/vendor/profile/Portfolio";
-import { type ProfileTab, ProfileTabs } from "@/components/vendor/profile/ProfileTabs";
+import { PROFILE_TABS, ProfileTabs } from "@/components/vendor/profile/ProfileTabs";
 import { Reviews } from "@/components/vendor/profile/Reviews";
 import { Stats } from "@/components/vendor/profile/Stats";
 import { TopBar } from "@/components/vendor/profile/TopBar";
 import { space } from "@/constants/theme";
+import { useAddressedView } from "@/hooks/addressedView";
 import { useOnline } from "@/hooks/connection";
 import { useReport } from "@/hooks/reports";
 import { useMe } from "@/hooks/session";
@@ -28,7 +29,7 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
   const online = useOnline();
   const report = useReport();
   const { data: profile, error, refetch } = useVendorProfile(vendorId);
-  const [tab, setTab] = useState<ProfileTab>("Portfolio");
+  const [tab, setTab] = useAddressedView(PROFILE_TABS, "Portfolio");
   const [overCover, setOverCover] = useState(true);
 
   const vendor = profile ?? cachedVendorCard(vendorId);

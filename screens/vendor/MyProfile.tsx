@@ -31,7 +31,7 @@ export function MyProfile() {
                 compact
                 variant="secondary"
                 icon="eye"
-                label="Preview as a surfer"
+                label="Preview"
                 onPress={() => navigation.navigate("VendorProfile", { vendorId: profile.id })}
                 style={styles.grow}
               />

@@ -1,10 +1,10 @@
-import { useState } from "react";
 import { OfflineNotice, Page, Segments, Text } from "@/components/ui";
 import { Blackouts } from "@/components/vendor/schedule/Blackouts";
 import { BookingRules } from "@/components/vendor/schedule/BookingRules";
 import { Conflicts } from "@/components/vendor/schedule/Conflicts";
 import { WeeklyHours } from "@/components/vendor/schedule/WeeklyHours";
 import { WithOwnProfile } from "@/components/vendor/WithOwnProfile";
+import { useAddressedView } from "@/hooks/addressedView";
 
 const PANES = [
   { value: "hours", label: "Hours" },
@@ -13,7 +13,10 @@ const PANES = [
 ] as const;
 
 export function Schedule() {
-  const [pane, setPane] = useState<(typeof PANES)[number]["value"]>("hours");
+  const [pane, setPane] = useAddressedView(
+    PANES.map(({ value }) => value),
+    "hours",
+  );
   const header = <Segments options={PANES} value={pane} onChange={setPane} />;
   return (
     <WithOwnProfile>

@@ -57,6 +57,7 @@ export function Hero({ vendor, compact = false }: { vendor: KnownVendor; compact
             aria-level={compact ? 2 : 1}
             variant={compact || displayName.length > 24 ? "heading" : "title"}
             color="onPhoto"
+            numberOfLines={2}
           >
             {displayName}
           </Text>

@@ -8,7 +8,8 @@ const TABS = [
   { name: "About", icon: "info" },
   { name: "Reviews", icon: "star" },
 ] as const;
-export type ProfileTab = (typeof TABS)[number]["name"];
+type ProfileTab = (typeof TABS)[number]["name"];
+export const PROFILE_TABS = TABS.map(({ name }) => name);
 
 interface Props {
   value: ProfileTab;
