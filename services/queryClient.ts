@@ -35,3 +35,14 @@ export async function refetchTopics(topics: readonly Topic[]) {
   });
   await queryClient.invalidateQueries({ predicate: affected });
 }
+
+/** After connecting, when any change may have been missed. */
+export async function refetchEverything() {
+  // At launch most queries are on their first fetch. These are shown, not cut off, and then redone.
+  const loading = queryClient.getQueryCache().findAll({
+    fetchStatus: "fetching",
+    predicate: (query) => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) });
+}

@@ -3,7 +3,7 @@ import { io, type Socket } from "socket.io-client";
 import type { ClientEvents, ServerEvents } from "@/domain/wire/events";
 import { currentToken } from "./api";
 import { checkConnection } from "./connection";
-import { queryClient, refetchTopics } from "./queryClient";
+import { refetchEverything, refetchTopics } from "./queryClient";
 import { serverOrigin } from "./serverUrl";
 
 const RETRY_REFUSED_MS = 5000;
@@ -20,7 +20,7 @@ export const socket: Socket<ServerEvents, ClientEvents> = io(serverOrigin, {
 export function goLive() {
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const catchUp = () => void queryClient.invalidateQueries();
+  const catchUp = () => void refetchEverything();
   const follow: ServerEvents["changed"] = ({ topics }) => void refetchTopics(topics);
   const recover = (reason: unknown) => {
     if (reason === "io client disconnect") return;
