@@ -7,7 +7,6 @@ export default defineConfig({
   globalSetup: "./e2e/testing/prepare.mjs",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",

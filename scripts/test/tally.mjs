@@ -10,7 +10,7 @@ export const fromJest = (report) =>
     })),
   );
 
-const PLAYWRIGHT_STATUS = { expected: "passed", flaky: "passed", skipped: "skipped" };
+const PLAYWRIGHT_STATUS = { expected: "passed", skipped: "skipped" };
 
 export const fromPlaywright = ({ specs = [], suites = [] }) => [
   ...specs.map(({ file, title, tests: [test] }) => ({
