@@ -17,7 +17,7 @@ async function takeScreens(page, surfer) {
     await page.goto(path, { waitUntil: "networkidle" });
     await arrange?.();
     // Pictures fade in.
-    await page.waitForTimeout(1500);
+    await page.waitForTimeout(2500);
     screens.push(await page.screenshot());
   }
   await take("/");
