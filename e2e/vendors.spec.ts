@@ -111,6 +111,8 @@ test("a shared link opens the profile after sign-in, and it stays readable offli
   await page.goto(await studio.evaluate(() => navigator.clipboard.readText()));
   await signIn(page, surfer.email);
   await expect(page.getByRole("heading", { name: "Vera Vendor" })).toBeVisible();
+  // The name can come from the vendor's card, before the profile itself has arrived.
+  await expect(page.getByRole("button", { name: /^Photo 1 of 3/ })).toBeVisible();
 
   await page.context().setOffline(true);
   await press(page, "About", "tab");
