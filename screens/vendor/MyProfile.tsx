@@ -12,7 +12,7 @@ import { shareProfile } from "@/hooks/vendorProfile";
 export function MyProfile() {
   const navigation = useNavigation();
   return (
-    <WithOwnProfile>
+    <WithOwnProfile readOnly>
       {(profile, refresh) => (
         <Page onRefresh={refresh}>
           <HiddenNotice />

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
+import { queryClient } from "@/services/queryClient";
 import { fakeApi } from "@/testing/fakeApi";
 import { bodiesSentTo, press, renderAsVendor, type } from "@/testing/renderAsVendor";
 import { blankProfile } from "@/testing/vendorProfiles";
@@ -50,4 +51,10 @@ test("it resumes at the first missing part, and the checklist leads back to a sk
   );
   await press("Continue");
   expect(await screen.findByText("You're live")).toBeOnTheScreen();
+});
+
+test("it starts from the server's profile, not from an older copy on the device", async () => {
+  queryClient.setQueryData(["vendors", "me"], blankProfile);
+  renderAsVendor(Onboarding, { ...blankProfile, missing: ["rate"] });
+  expect(await screen.findByText("Set your rate")).toBeOnTheScreen();
 });
