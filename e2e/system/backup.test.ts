@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { pathWithPostgres } from "@/scripts/lib/postgres.mjs";
+import { beachNamed } from "@/server/testing/market";
 import { isoAt } from "@/server/testing/time";
 import { HISTORY_ENDS, makeHistory, readHistory } from "../testing/history";
 import { runLineup } from "../testing/lineup";
@@ -19,6 +20,7 @@ async function expectToRestore(folder, { tokens, history }) {
   expect(await lineup(["restore", folder], storage)).toMatchObject({ code: 0 });
   const server = await demoOn(storage, isoAt(HISTORY_ENDS));
   expect(await readHistory(server, tokens)).toEqual(history);
+  expect(await beachNamed(server.as(tokens.surfer))).toMatchObject({ vendorCount: 1 });
 
   const idOf = (status) => history.bookings.find((booking) => booking.status === status).id;
   await server.as(tokens.vendor).post(`/bookings/${idOf("requested")}/accept`);

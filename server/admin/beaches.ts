@@ -1,10 +1,9 @@
 import { arrayContains, desc, eq, isNotNull, ne, sql } from "drizzle-orm";
 import type { AdminActionKind } from "@/domain/moderation";
 import { searchForm } from "@/domain/text";
-import type { ManagedBeach } from "@/domain/wire/admin";
 import { transact, type Tx } from "@/server/context";
 import { type Db, only } from "@/server/db/database";
-import { beaches } from "@/server/db/schema/beaches";
+import { beaches, beachTallies } from "@/server/db/schema/beaches";
 import { vendors } from "@/server/db/schema/vendors";
 import type { Call, Handlers } from "@/server/http/handler";
 import { wholeList } from "@/server/http/paging";
@@ -24,39 +23,38 @@ const selectBeaches = (db: Db) =>
       lat,
       lng,
       retired: sql<boolean>`${retiredAt} is not null`,
-      vendorCount: sql<number>`(select count(*)::int from ${vendors} where beaches.id = any(beach_ids))`,
+      vendorCount: sql<number>`coalesce(all_vendors, 0)`,
     })
-    .from(beaches);
+    .from(beaches)
+    .leftJoin(beachTallies, eq(beachTallies.beachId, id));
 
-const findBeach = async (tx: Tx, beachId: string) =>
-  only(await selectBeaches(tx.db).where(eq(id, beachId)));
+type BeachRow = typeof beaches.$inferSelect;
 
 /** Vendors who choose a beach share-lock its row, so none can take it up while it is retired. */
-async function lockBeach(tx: Tx, beachId: string): Promise<ManagedBeach> {
-  const locked = await tx.db
-    .select({ id })
-    .from(beaches)
-    .where(eq(id, beachId))
-    .for("no key update");
-  if (locked.length === 0) throw notFound("beach");
-  return findBeach(tx, beachId);
-}
-
-type Why = Pick<Call<"POST /admin/beaches/:id/retire">, "caller" | "body">;
-
-/** Checks and records a change that has just been written. */
-async function finish(tx: Tx, beachId: string, action: AdminActionKind, { caller, body }: Why) {
-  const beach = await findBeach(tx, beachId);
-  const others = await tx.db.select({ name }).from(beaches).where(ne(id, beachId));
-  if (others.some((other) => searchForm(other.name) === searchForm(beach.name))) {
-    throw conflict("name_taken", `There is already a beach called ${beach.name}.`);
-  }
-  const { reason } = body;
-  await record(tx, { adminId: caller.id, action, refId: beachId, detail: beach.name, reason });
+async function lockBeach(tx: Tx, beachId: string) {
+  const [beach] = await tx.db.select().from(beaches).where(eq(id, beachId)).for("no key update");
+  if (!beach) throw notFound("beach");
   return beach;
 }
 
-async function dropFromVendors(tx: Tx, beach: ManagedBeach) {
+const saveBeach = async (tx: Tx, beach: BeachRow, changes: Partial<BeachRow>) =>
+  only(
+    await tx.db
+      .update(beaches)
+      .set({ ...beach, ...changes })
+      .where(eq(id, beach.id))
+      .returning(),
+  );
+
+async function refuseNamesake(tx: Tx, beach: BeachRow) {
+  const others = await tx.db.select({ name }).from(beaches).where(ne(id, beach.id));
+  if (others.some((other) => searchForm(other.name) === searchForm(beach.name))) {
+    throw conflict("name_taken", `There is already a beach called ${beach.name}.`);
+  }
+}
+
+/** Meeting points stay, for the bookings that stand there. */
+async function dropFromVendors(tx: Tx, beach: BeachRow) {
   const serving = await tx.db
     .select({ id: vendors.id })
     .from(vendors)
@@ -65,8 +63,7 @@ async function dropFromVendors(tx: Tx, beach: ManagedBeach) {
   for (const { id: vendorId } of serving) {
     const vendor = await lockVendor(tx, vendorId);
     const beachIds = vendor.beachIds.filter((other) => other !== beach.id);
-    const { [beach.id]: _, ...meetingPoints } = vendor.meetingPoints;
-    await saveVendor(tx, vendor, { beachIds, meetingPoints });
+    await saveVendor(tx, vendor, { beachIds });
     await notify(tx, [
       {
         userId: vendorId,
@@ -83,40 +80,51 @@ async function dropFromVendors(tx: Tx, beach: ManagedBeach) {
   }
 }
 
+type Why = Pick<Call<"POST /admin/beaches/:id/retire">, "ctx" | "caller" | "body">;
+
+/** Makes a change and records it. A repeat, as after a lost reply, is recorded once. */
+async function change(
+  { ctx, caller, body: { reason } }: Why,
+  action: AdminActionKind,
+  apply: (tx: Tx) => Promise<{ beach: BeachRow; repeat?: boolean }>,
+) {
+  const beachId = await transact(ctx, async (tx) => {
+    const { beach, repeat } = await apply(tx);
+    if (repeat) return beach.id;
+    await refuseNamesake(tx, beach);
+    await record(tx, { adminId: caller.id, action, refId: beach.id, detail: beach.name, reason });
+    return beach.id;
+  });
+  // Vendors are tallied as the transaction commits.
+  return only(await selectBeaches(ctx.db).where(eq(id, beachId)));
+}
+
 export const beachAdminHandlers: Handlers = {
   "GET /admin/beaches": async ({ ctx }) =>
     wholeList(await selectBeaches(ctx.db).orderBy(isNotNull(retiredAt), desc(lat))),
 
   "POST /admin/beaches": (call) =>
-    transact(call.ctx, async (tx) => {
-      const added = only(await tx.db.insert(beaches).values(call.body).returning({ id }));
-      return finish(tx, added.id, "beach_added", call);
-    }),
+    change(call, "beach_added", async (tx) => ({
+      beach: only(await tx.db.insert(beaches).values(call.body).returning()),
+    })),
 
   "PATCH /admin/beaches/:id": (call) =>
-    transact(call.ctx, async (tx) => {
-      const beach = await lockBeach(tx, call.params.id);
-      await tx.db
-        .update(beaches)
-        .set({ ...beach, ...call.body })
-        .where(eq(id, beach.id));
-      return finish(tx, beach.id, "beach_edited", call);
-    }),
+    change(call, "beach_edited", async (tx) => ({
+      beach: await saveBeach(tx, await lockBeach(tx, call.params.id), call.body),
+    })),
 
   "POST /admin/beaches/:id/retire": (call) =>
-    transact(call.ctx, async (tx) => {
+    change(call, "beach_retired", async (tx) => {
       const beach = await lockBeach(tx, call.params.id);
-      if (beach.retired) return beach;
-      await tx.db.update(beaches).set({ retiredAt: tx.now }).where(eq(id, beach.id));
+      if (beach.retiredAt !== null) return { beach, repeat: true };
       await dropFromVendors(tx, beach);
-      return finish(tx, beach.id, "beach_retired", call);
+      return { beach: await saveBeach(tx, beach, { retiredAt: tx.now }) };
     }),
 
   "POST /admin/beaches/:id/restore": (call) =>
-    transact(call.ctx, async (tx) => {
+    change(call, "beach_restored", async (tx) => {
       const beach = await lockBeach(tx, call.params.id);
-      if (!beach.retired) return beach;
-      await tx.db.update(beaches).set({ retiredAt: null }).where(eq(id, beach.id));
-      return finish(tx, beach.id, "beach_restored", call);
+      if (beach.retiredAt === null) return { beach, repeat: true };
+      return { beach: await saveBeach(tx, beach, { retiredAt: null }) };
     }),
 };

@@ -2,8 +2,7 @@ import { desc, eq, isNull, sql } from "drizzle-orm";
 import { daylightOn } from "@/domain/daylight";
 import { dayOn, iso } from "@/domain/time";
 import { prepared } from "@/server/db/database";
-import { beaches } from "@/server/db/schema/beaches";
-import { vendors } from "@/server/db/schema/vendors";
+import { beaches, beachTallies } from "@/server/db/schema/beaches";
 import type { Handlers } from "@/server/http/handler";
 import { wholeList } from "@/server/http/paging";
 import { notFound } from "@/server/http/refusals";
@@ -13,12 +12,9 @@ const { id, name, area, lat, lng } = beaches;
 
 const openBeaches = prepared((db) =>
   db
-    .select({ id, name, area, lat, lng, vendorCount: sql<number>`coalesce(served.count, 0)::int` })
+    .select({ id, name, area, lat, lng, vendorCount: sql<number>`coalesce(visible_vendors, 0)` })
     .from(beaches)
-    .leftJoin(
-      sql`(select unnest(beach_ids) as beach_id, count(*) from ${vendors} where visible group by 1) served`,
-      sql`served.beach_id = ${id}`,
-    )
+    .leftJoin(beachTallies, eq(beachTallies.beachId, id))
     .where(isNull(beaches.retiredAt))
     .orderBy(desc(lat))
     .prepare("open_beaches"),

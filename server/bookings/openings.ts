@@ -2,10 +2,10 @@ import { and, eq, inArray, lte, type Placeholder, type SQL, sql } from "drizzle-
 import { isOpenStart, spanOf } from "@/domain/slots";
 import { dateOf, type LocalDate } from "@/domain/time";
 import type { Tx } from "@/server/context";
-import { type Db, only, prepared } from "@/server/db/database";
+import { type Db, NO_ID, only, prepared } from "@/server/db/database";
 import { holds } from "@/server/db/schema/bookings";
 import { Refusal } from "@/server/http/refusals";
-import { agendaFor, NOBODY } from "@/server/vendors/agenda";
+import { agendaFor } from "@/server/vendors/agenda";
 import { agendaAtBeach } from "@/server/vendors/slots";
 
 const SLOT_GONE = "Slot no longer available";
@@ -55,7 +55,7 @@ export async function agendaOf(
     await agendaAtBeach(db).execute({
       vendorId,
       beachId,
-      viewerId: NOBODY,
+      viewerId: NO_ID,
       viewerIsAdmin: true,
       ...agendaFor({ ...view, movingId }),
     }),

@@ -31,6 +31,9 @@ export const placeholders = <Name extends string>(...names: Name[]) =>
     Placeholder
   >;
 
+/** A uuid that no row has, and that sorts before every other. */
+export const NO_ID = "00000000-0000-0000-0000-000000000000";
+
 /** The row of a statement that always returns one. */
 export function only<Row>(rows: Row[]): Row {
   if (!rows[0]) throw new Error("Expected a row");

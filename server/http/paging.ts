@@ -1,4 +1,5 @@
 import type { Page } from "@/domain/wire/common";
+import { NO_ID } from "@/server/db/database";
 import { badField } from "./refusals";
 
 /** Where a page ended: its last row's sort key (an instant or a number) and id. */
@@ -10,8 +11,8 @@ export interface Cursor {
 const CURSOR = /^(\d{1,14})_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 
 // Bounds that stand in for a cursor on a first page, so that one statement serves every page.
-export const FROM_LOWEST: Cursor = { key: 0, id: "00000000-0000-0000-0000-000000000000" };
-export const FROM_HIGHEST: Cursor = { key: 10 ** 14, id: FROM_LOWEST.id };
+export const FROM_LOWEST: Cursor = { key: 0, id: NO_ID };
+export const FROM_HIGHEST: Cursor = { key: 10 ** 14, id: NO_ID };
 
 export function readCursor(cursor: string | undefined, firstPage: Cursor): Cursor {
   if (cursor === undefined) return firstPage;

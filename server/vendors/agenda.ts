@@ -2,10 +2,9 @@ import { sql } from "drizzle-orm";
 import type { OpenDay, Span } from "@/domain/slots";
 import { DAY, dayOn, iso, type LocalDate } from "@/domain/time";
 import type { Slots } from "@/domain/wire/browse";
+import { NO_ID } from "@/server/db/database";
 import { holdBlocks, isActive } from "@/server/db/schema/bookings";
 import { vendors } from "@/server/db/schema/vendors";
-
-export const NOBODY = "00000000-0000-0000-0000-000000000000";
 
 const { placeholder } = sql;
 
@@ -42,7 +41,7 @@ interface AgendaView {
 }
 
 // The night is longer than any buffer, so bookings on other dates never matter.
-export const agendaFor = ({ from, to, now, holderId = NOBODY, movingId = NOBODY }: AgendaView) => ({
+export const agendaFor = ({ from, to, now, holderId = NO_ID, movingId = NO_ID }: AgendaView) => ({
   busyFrom: iso(dayOn(from).origin),
   busyTo: iso(dayOn(to).origin + DAY),
   holdsLiveAt: iso(now),

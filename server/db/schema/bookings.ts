@@ -92,6 +92,7 @@ export const bookings = pgTable(
     index("bookings_vendor").on(table.vendorId, table.startAt, table.id),
     index("bookings_surfer").on(table.surferId, table.startAt, table.id),
     index("bookings_start").on(table.startAt, table.id),
+    index("bookings_status").on(table.status, table.startAt, table.id),
     index("bookings_owed").on(table.vendorId, table.startAt, table.id).where(isOwed),
     // Lifetime earnings are summed from this index alone.
     index("bookings_paid").on(table.vendorId, table.paidOutCents).where(isPaid),

@@ -22,6 +22,7 @@ export const users = pgTable(
   },
   (table) => [
     index("users_search").using("gin", table.searchName.op("gin_trgm_ops")),
+    index("users_email_search").using("gin", table.email.op("gin_trgm_ops")),
     index("users_role").on(table.role),
   ],
 );

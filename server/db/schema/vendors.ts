@@ -44,6 +44,7 @@ export const vendors = pgTable(
     index("vendors_grid")
       .on(table.rank, table.id)
       .where(sql`visible`),
+    index("vendors_applied").on(table.appliedAt, table.id),
     index("vendors_queue").on(table.approval, table.appliedAt, table.id),
   ],
 );
