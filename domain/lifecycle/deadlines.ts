@@ -6,7 +6,8 @@ export const FREE_CANCEL_BEFORE = 24 * HOUR;
 export const REMIND_BEFORE = 2 * HOUR;
 export const START_LEEWAY = 15 * MINUTE;
 export const AUTO_COMPLETE_AFTER = 12 * HOUR;
-export const CHASE_DELIVERY_AFTER = 48 * HOUR;
+/** By then a delivery is final, and a missing one is chased, with a day left to dispute either. */
+export const DELIVER_WITHIN = 48 * HOUR;
 /** Disputes close when the payout is released. */
 export const SETTLE_AFTER = 72 * HOUR;
 

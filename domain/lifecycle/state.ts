@@ -32,6 +32,7 @@ export const ACTIONS = [
   "dispute",
   "review",
   "media",
+  "media/withdraw",
   "reschedule",
   "reschedule/accept",
   "reschedule/decline",

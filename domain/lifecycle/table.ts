@@ -2,7 +2,7 @@ import { deliversMedia, type Role } from "@/domain/people";
 import {
   answerBy,
   AUTO_COMPLETE_AFTER,
-  CHASE_DELIVERY_AFTER,
+  DELIVER_WITHIN,
   endOf,
   openProposal,
   REMIND_BEFORE,
@@ -121,11 +121,17 @@ const table = {
     when: (booking) => deliversMedia(booking.vendorType),
     set: (booking) => ({ deliveredCount: booking.deliveredCount + 1 }), tells: ["surfer"],
   },
+  delivery_withdrawn: {
+    from: ["in_progress", "completed"], action: "media/withdraw", by: ["vendor"],
+    when: ({ deliveredCount, disputedAt, completedAt }, { now }) =>
+      deliveredCount > 0 && disputedAt === null && now < (completedAt ?? now) + DELIVER_WITHIN,
+    set: (booking) => ({ deliveredCount: booking.deliveredCount - 1 }), tells: ["surfer"],
+  },
   delivery_overdue: {
     from: ["completed"],
     dueAt: ({ vendorType, deliveredCount, deliveryChased, disputedAt, completedAt }) =>
       deliversMedia(vendorType) && !deliveredCount && !deliveryChased && !disputedAt && completedAt
-        ? completedAt + CHASE_DELIVERY_AFTER
+        ? completedAt + DELIVER_WITHIN
         : null,
     set: () => ({ deliveryChased: true }), tells: ["others"],
   },

@@ -19,6 +19,7 @@ export const TIMELINE_LABELS = {
   started: "Session started",
   completed: "Completed",
   auto_completed: "Completed automatically",
+  delivery_withdrawn: "Delivered media withdrawn",
   reviewed: "Rated",
   disputed: "Disputed",
   no_show_reported: "Reported: the vendor didn't show",
@@ -36,6 +37,13 @@ export interface TimelineEntry {
   event: TimelineEvent;
   at: number;
   by: Role | "system";
+}
+
+/** Adds an entry. One person doing the same thing several times running makes one line, the latest. */
+export function withEntry(timeline: TimelineEntry[], entry: TimelineEntry): TimelineEntry[] {
+  const last = timeline.at(-1);
+  const repeats = last?.event === entry.event && last.by === entry.by;
+  return [...(repeats ? timeline.slice(0, -1) : timeline), entry];
 }
 
 export const isTimelineEvent = (event: string): event is TimelineEvent => event in TIMELINE_LABELS;

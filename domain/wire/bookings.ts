@@ -149,6 +149,11 @@ export const bookingRoutes = {
     }),
   ),
   "POST /bookings/:id/media": action("Deliver an upload to the surfer", z.object({ mediaId: Id })),
+  "DELETE /bookings/:id/media/:itemId": {
+    summary: "Withdraw a file that was delivered by mistake, while `actions` has `media/withdraw`",
+    access: "member",
+    response: BookingDetail,
+  },
   "POST /bookings/:id/reschedule": action(
     "Propose a new start",
     z.object({ startAt: InstantInput }),

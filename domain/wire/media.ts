@@ -31,7 +31,11 @@ export const mediaRoutes = {
     summary: "Fetch a file by a link that another route gave, with Range support",
     access: "public",
     params: z.object({ file: z.string() }),
-    query: z.object({ expires: z.string().optional(), signature: z.string().optional() }),
+    query: z.object({
+      delivery: z.string().optional(),
+      expires: z.string().optional(),
+      signature: z.string().optional(),
+    }),
     response: "application/octet-stream",
   },
 } satisfies RouteTable;

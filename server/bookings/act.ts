@@ -18,7 +18,7 @@ export interface ActOptions {
 }
 
 function whyNot(
-  { status, reviewed, disputedAt, startAt }: BookingState,
+  { status, reviewed, disputedAt, startAt, deliveredCount }: BookingState,
   action: Action,
   now: number,
 ) {
@@ -28,6 +28,12 @@ function whyNot(
     return "The 72 hours for a dispute have passed.";
   if (action === "media" && ["in_progress", "completed"].includes(status)) {
     return "Only photographers and videographers deliver media.";
+  }
+  if (action === "media/withdraw") {
+    if (deliveredCount === 0) return "This booking has no delivered files.";
+    if (disputedAt !== null) return "Files can't be withdrawn once a session has been disputed.";
+    if (status === "completed")
+      return "Files can be withdrawn only in the 48 hours after a session is completed.";
   }
   if (status === "confirmed" || status === "in_progress") {
     if (action === "complete") return "It's too early to complete this session.";

@@ -64,6 +64,6 @@ export async function bookingDetail(
       .filter(({ event }) => actor !== "surfer" || event !== "payout_done")
       .map(({ event, at, by }) => ({ event, at: iso(at), by })),
     review: row.review,
-    deliveredMedia: files.map((item) => ({ id: item.id, ...signedView(ctx, item.file) })),
+    deliveredMedia: files.map(({ id, file }) => ({ id, ...signedView(ctx, file, id) })),
   };
 }

@@ -101,6 +101,11 @@ const WORDS: Partial<Record<BookingEvent, (news: News) => Words | undefined>> = 
     "{name} delivered your media",
     `${counted(booking.deliveredCount, "file")} from ${whenLabel(booking.startAt)}.`,
   ],
+  delivery_withdrawn: ({ booking: { deliveredCount, startAt } }) => [
+    "media_delivered",
+    "{name} withdrew a delivered file",
+    `You have ${counted(deliveredCount, "file")} from ${whenLabel(startAt)}.`,
+  ],
   delivery_overdue({ to, booking: { payoutAt }, now }) {
     if (!payoutAt || now >= payoutAt) return undefined;
     const title =

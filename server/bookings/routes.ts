@@ -1,13 +1,12 @@
 import { and, eq } from "drizzle-orm";
-import { MAX_DELIVERED_ITEMS } from "@/domain/limits";
-import { bookings, deliveredMedia, reviews } from "@/server/db/schema/bookings";
+import { bookings, reviews } from "@/server/db/schema/bookings";
 import type { Call, Handlers } from "@/server/http/handler";
 import { conflict, Refusal } from "@/server/http/refusals";
-import { attachMedia } from "@/server/media/attach";
 import { saveVendor } from "@/server/vendors/store";
 import { act } from "./act";
 import { actAndShow } from "./actAndShow";
 import { calendarFile } from "./calendar";
+import { deliveryHandlers } from "./delivery";
 import { bookingDetail } from "./detail";
 import { dropOpenHolds, hold } from "./hold";
 import { bookingListHandlers, bookingsFromHold } from "./lists";
@@ -52,30 +51,10 @@ const review = (call: Call<"POST /bookings/:id/review">) =>
     },
   });
 
-const deliver = (call: Call<"POST /bookings/:id/media">) =>
-  actAndShow(call, "media", {
-    async alongside(tx, { booking }) {
-      if (booking.deliveredCount >= MAX_DELIVERED_ITEMS) {
-        throw conflict(
-          "limit_reached",
-          `A booking holds up to ${MAX_DELIVERED_ITEMS} delivered files.`,
-        );
-      }
-      const { mediaId } = call.body;
-      await attachMedia(tx, mediaId, call.caller.id, "delivery");
-      const added = await tx.db
-        .insert(deliveredMedia)
-        .values({ bookingId: booking.id, mediaId, order: booking.deliveredCount })
-        .onConflictDoNothing()
-        .returning();
-      if (added.length === 0)
-        throw conflict("already_delivered", "That file has already been delivered.");
-    },
-  });
-
 export const bookingHandlers: Handlers = {
   ...bookingListHandlers,
   ...moveHandlers,
+  ...deliveryHandlers,
   "POST /bookings": hold,
   "POST /bookings/:id/pay": pay,
   "DELETE /bookings/:id/hold": async ({ ctx, caller, params }) => ({
@@ -95,5 +74,4 @@ export const bookingHandlers: Handlers = {
   "POST /bookings/:id/complete": (call) => actAndShow(call, "complete"),
   "POST /bookings/:id/dispute": (call) => actAndShow(call, "dispute", call.body),
   "POST /bookings/:id/review": review,
-  "POST /bookings/:id/media": deliver,
 };

@@ -3,7 +3,7 @@ import { endOf } from "@/domain/lifecycle/deadlines";
 import { after, amountOf, nextTimer } from "@/domain/lifecycle/machine";
 import type { Occasion } from "@/domain/lifecycle/state";
 import { type BookingEvent, TRANSITIONS } from "@/domain/lifecycle/table";
-import { isTimelineEvent } from "@/domain/lifecycle/timeline";
+import { isTimelineEvent, withEntry } from "@/domain/lifecycle/timeline";
 import type { Tx } from "@/server/context";
 import { type BookingRow, bookings } from "@/server/db/schema/bookings";
 import type { OperationRow } from "@/server/db/schema/payments";
@@ -54,7 +54,7 @@ export async function apply(
 ): Promise<Advanced> {
   const { booking: before, vendor } = locked;
   const timeline = isTimelineEvent(event)
-    ? [...before.timeline, { event, at, by: occasion.actor }]
+    ? withEntry(before.timeline, { event, at, by: occasion.actor })
     : before.timeline;
   const booking = await saveBooking(tx, before, {
     ...after(before, event, occasion),

@@ -32,25 +32,35 @@ function toView(
   };
 }
 
-const sign = (secret: string, id: string, expires: number | string) =>
-  createHmac("sha256", secret).update(`media:${id}:${expires}`).digest("base64url");
+const sign = (secret: string, id: string, expires: number | string, delivery?: string) =>
+  createHmac("sha256", secret)
+    .update(`${delivery ? `delivery:${delivery}` : "media"}:${id}:${expires}`)
+    .digest("base64url");
 
 /** For avatars and portfolio items. */
 export const publicView = (file: Showable) => toView(file, "");
 
-/** For everything else. Its links last a day. */
-export function signedView({ secret, clock }: Context, file: Showable): MediaView {
+/**
+ * For everything else. Its links last a day. Those of a delivery end when it is withdrawn, even if
+ * the file lives on in another booking.
+ */
+export function signedView(
+  { secret, clock }: Context,
+  file: Showable,
+  delivery?: string,
+): MediaView {
   const expires = clock.now() + DAY;
-  return toView(file, `?expires=${expires}&signature=${sign(secret, file.id, expires)}`);
+  const terms = `${delivery ? `delivery=${delivery}&` : ""}expires=${expires}`;
+  return toView(file, `?${terms}&signature=${sign(secret, file.id, expires, delivery)}`);
 }
 
 /** How many milliseconds a signed link has left: 0 if it has expired or is not ours. */
 export function timeLeft(
   { secret, clock }: Context,
   id: string,
-  { expires = "", signature = "" }: { expires?: string; signature?: string },
+  { expires = "", signature = "", delivery }: Partial<Record<string, string>>,
 ): number {
-  const [given, right] = [Buffer.from(signature), Buffer.from(sign(secret, id, expires))];
+  const [given, right] = [Buffer.from(signature), Buffer.from(sign(secret, id, expires, delivery))];
   const genuine = given.length === right.length && timingSafeEqual(given, right);
   return genuine ? Math.max(0, Number(expires) - clock.now()) : 0;
 }

@@ -3,6 +3,7 @@ import type { Response } from "express";
 import { downloadName, type MediaKind } from "@/domain/media";
 import { DAY } from "@/domain/time";
 import { prepared } from "@/server/db/database";
+import { deliveredMedia } from "@/server/db/schema/bookings";
 import { media } from "@/server/db/schema/media";
 import type { Call } from "@/server/http/handler";
 import { notFound, Refusal } from "@/server/http/refusals";
@@ -23,6 +24,14 @@ const findServed = prepared((db) =>
     .from(media)
     .where(and(eq(media.id, sql.placeholder("id")), isNull(media.removedAt)))
     .prepare("served_media"),
+);
+
+const findDelivery = prepared((db) =>
+  db
+    .select({ id: deliveredMedia.id })
+    .from(deliveredMedia)
+    .where(eq(deliveredMedia.id, sql.placeholder("id")))
+    .prepare("standing_delivery"),
 );
 
 async function send(res: Response, root: string, name: string, headers: Record<string, string>) {
@@ -48,6 +57,10 @@ export async function serveFile({ ctx, params, query, res }: Call<"GET /media/:i
   const isPublic = item !== undefined && item.publicUses > 0;
   const life = isPublic ? DAY : timeLeft(ctx, id, query);
   if (!item || life === 0 || !linkable[item.kind].includes(file)) throw notFound("file");
+  if (!isPublic && query.delivery) {
+    const [standing] = await findDelivery(ctx.db).execute({ id: query.delivery });
+    if (!standing) throw notFound("file");
+  }
 
   res.setHeader("Cross-Origin-Resource-Policy", "cross-origin");
   // A redirect, so that the bytes at one address never change under a player or a cache.

@@ -30,6 +30,7 @@ const insert = prepared((db) =>
       targetWhere: isCollapsible,
       set: {
         seq: sql`excluded.seq`,
+        title: sql`excluded.title`,
         body: sql`excluded.body`,
         createdAt: sql`excluded.created_at`,
       },

@@ -74,6 +74,7 @@ export function examplesFor(world) {
     "POST /bookings/:id/reschedule/decline": [pair, on(confirmed)],
     "POST /bookings/:id/reschedule/withdraw": [pair, on(confirmed)],
     "POST /bookings/:id/cancel": [pair, on(requested, why)],
+    "DELETE /bookings/:id/media/:itemId": [["vendor"], { params: { id: completed.id, itemId: item.id } }],
     "POST /bookings/:id/media": [["vendor"], on(completed, { mediaId: world.vendorUpload.mediaId })],
     "POST /bookings/:id/review": [["surfer"], on(completed, { stars: 4 })],
     "POST /bookings/:id/dispute": [["surfer"], on(completed, why)],
