@@ -1,6 +1,9 @@
+import { HOLD_MIN } from "@/domain/limits";
 import { HOUR, MINUTE } from "@/domain/time";
 import type { BookingState } from "./state";
 
+/** A card's answer that comes this long after its hold's end is undone: the surfer has made other plans. */
+export const LATE_ANSWER = HOLD_MIN * MINUTE;
 export const ANSWER_WITHIN = 24 * HOUR;
 export const FREE_CANCEL_BEFORE = 24 * HOUR;
 export const REMIND_BEFORE = 2 * HOUR;

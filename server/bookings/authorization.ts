@@ -1,8 +1,6 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
-import { answerBy, endOf } from "@/domain/lifecycle/deadlines";
-import { HOLD_MIN } from "@/domain/limits";
+import { answerBy, endOf, LATE_ANSWER } from "@/domain/lifecycle/deadlines";
 import { totalOf } from "@/domain/money";
-import { MINUTE } from "@/domain/time";
 import { blockBetween } from "@/server/auth/blocks";
 import type { Tx } from "@/server/context";
 import { type Db, only, placeholders, prepared } from "@/server/db/database";
@@ -16,9 +14,6 @@ import { agreedTerms, blocked } from "./hold";
 import { tellOfRequest } from "./notices";
 import { slotGone } from "./openings";
 import { apply } from "./transition";
-
-// Past this, a surfer who was left waiting for the processor has made other plans.
-const LATE_ANSWER = HOLD_MIN * MINUTE;
 
 export const holdLapsed = () =>
   conflict(
