@@ -1,5 +1,6 @@
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 import { HOUR } from "@/domain/time";
+import { Refusal } from "@/server/http/refusals";
 import { book, bookConfirmed, changeVendor, holdFor, newVendor } from "@/server/testing/market";
 import { sharedTestServer, TEST_START } from "@/server/testing/server";
 import { at, isoAt } from "@/server/testing/time";
@@ -111,4 +112,14 @@ test("the calendar event is in UTC, keeps its UID across a move, and keeps a not
   const after = await lines();
   expect(after).toContain("DTSTART:20270306T170000Z");
   expect(after).toContain(before.find((line) => line.startsWith("UID:")));
+});
+
+test("proposals count towards the limit on booking attempts", async () => {
+  const limit = vi
+    .spyOn(server.ctx, "limit")
+    .mockRejectedValueOnce(new Refusal(429, "too_fast", ""));
+  expect((await propose(vendor, NEXT_DAY)).status).toBe(429);
+  expect(limit).toHaveBeenCalledWith("holds", vendor.id);
+  expect((await surfer.get(path)).proposal).toBeNull();
+  limit.mockRestore();
 });

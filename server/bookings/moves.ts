@@ -32,15 +32,18 @@ export const moveHandlers: Handlers = {
     return toSlots(days, agenda.bufferMin);
   },
 
-  "POST /bookings/:id/reschedule": (call) =>
-    actAndShow(call, "reschedule", {
+  async "POST /bookings/:id/reschedule"(call) {
+    // Each proposal is a notification and an email, which not even a block stops.
+    await call.ctx.limit("holds", call.caller.id);
+    return actAndShow(call, "reschedule", {
       newStartAt: call.body.startAt,
       async alongside(tx, { booking }) {
         if (call.body.startAt === booking.startAt)
           throw badField("startAt", "The session already starts then.");
         await refuseClosedStart(tx, booking, call.body.startAt);
       },
-    }),
+    });
+  },
 
   "POST /bookings/:id/reschedule/accept": (call) =>
     actAndShow(call, "reschedule/accept", {
