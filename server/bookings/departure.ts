@@ -1,16 +1,31 @@
-import { and, eq, or, sql } from "drizzle-orm";
+import { and, eq, inArray, or, sql } from "drizzle-orm";
 import type { Party } from "@/domain/lifecycle/state";
 import type { Tx } from "@/server/context";
 import { bookings, holds, isActive } from "@/server/db/schema/bookings";
 import type { OperationRow } from "@/server/db/schema/payments";
+import { vendors } from "@/server/db/schema/vendors";
 import { dropOpenHolds } from "./hold";
 import { lockBooking } from "./lock";
 import { apply } from "./transition";
 
+/** Takes the lock on all of a surfer's bookings, past ones included. */
+export async function lockVendorsOf(tx: Tx, surferId: string) {
+  const booked = tx.db
+    .select({ id: bookings.vendorId })
+    .from(bookings)
+    .where(eq(bookings.surferId, surferId));
+  await tx.db
+    .select({ id: vendors.id })
+    .from(vendors)
+    .where(inArray(vendors.id, booked))
+    .orderBy(vendors.id)
+    .for("no key update");
+}
+
 /**
  * For a suspension or a deletion: ends a person's unanswered requests, and gives the releases to
- * `settle` after the commit. Lock the person's own user or vendor row first. A request whose capture
- * is under way has been accepted, and stands.
+ * `settle` after the commit. Lock the vendors concerned first. A request whose capture is under way
+ * has been accepted, and stands.
  */
 export async function endOpenRequests(
   tx: Tx,
@@ -21,8 +36,7 @@ export async function endOpenRequests(
   const requests = await tx.db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(and(eq(bookings[`${party}Id`], userId), isActive, eq(bookings.status, "requested")))
-    .orderBy(bookings.vendorId);
+    .where(and(eq(bookings[`${party}Id`], userId), isActive, eq(bookings.status, "requested")));
   const releases: OperationRow[] = [];
   for (const { id } of requests) {
     const locked = await lockBooking(tx, id);

@@ -58,13 +58,16 @@ const single = eachSide((db, side) =>
   selectThreads(db, side).where(isOwnThread).prepare(`${side}_thread`),
 );
 
+// A send may have waited for its thread's lock while its sender's account was deleted.
+const isStillHere = sql`exists (select from users me where me.id = ${sql.placeholder("userId")} and me.deleted_at is null)`;
+
 const standing = eachSide((db, side) =>
   db
     .select({ peerId: users.id, ...standingOf(side) })
     .from(threads)
     .innerJoin(users, eq(users.id, threads[`${OTHER[side]}Id`]))
     .innerJoin(vendors, eq(vendors.id, threads.vendorId))
-    .where(isOwnThread)
+    .where(and(isOwnThread, isStillHere))
     .prepare(`${side}_standing`),
 );
 

@@ -39,7 +39,11 @@ export const mediaSweep: DueWork = {
       .limit(BATCH);
     for (const { id } of removed) {
       await removePath(itemFolder(dataDir, id));
-      await db.update(media).set({ purged: true, convertAt: null }).where(eq(media.id, id));
+      // A placeholder is a blurred copy of its picture.
+      await db
+        .update(media)
+        .set({ purged: true, convertAt: null, placeholder: "" })
+        .where(eq(media.id, id));
     }
     return removed.length;
   },

@@ -1,5 +1,5 @@
 import { lockUser } from "@/server/auth/people";
-import { endOpenRequests, hasUnfinishedBusiness } from "@/server/bookings/departure";
+import { endOpenRequests, hasUnfinishedBusiness, lockVendorsOf } from "@/server/bookings/departure";
 import { settle } from "@/server/bookings/settle";
 import { eraseChats } from "@/server/chat/erase";
 import { transact, type Tx } from "@/server/context";
@@ -19,6 +19,7 @@ async function deleteAccount(tx: Tx, id: string, eraseReviews: boolean) {
   }
 
   const vendor = user.role === "vendor" ? await lockVendor(tx, id) : undefined;
+  if (!vendor) await lockVendorsOf(tx, id);
   const releases = await endOpenRequests(tx, vendor ? "vendor" : "surfer", id);
   if (await hasUnfinishedBusiness(tx, id)) {
     throw conflict(
