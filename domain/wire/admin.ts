@@ -125,7 +125,7 @@ export const adminRoutes = {
     response: QueueCounts,
   },
   "GET /admin/vendors": {
-    summary: "Vendors by name or email: pending ones oldest first, otherwise newest first",
+    summary: "Vendors by id, name or email: pending ones oldest first, otherwise newest first",
     access: "admin",
     query: PageQuery.extend({ approval: z.enum(APPROVALS).optional(), q: search }),
     response: pageOf(Applicant),

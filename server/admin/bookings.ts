@@ -13,11 +13,11 @@ import type { Call, Handlers } from "@/server/http/handler";
 import { FROM_HIGHEST, FROM_LOWEST, readCursor, toPage } from "@/server/http/paging";
 import { eraseGroundsIfDeleted } from "@/server/privacy/erase";
 import { record } from "./record";
-import { isPersonCalled } from "./search";
+import { isPerson } from "./search";
 
 function matching(db: Db, q: string) {
   if (Id.safeParse(q).success) return eq(bookings.id, q);
-  const people = db.select({ id: users.id }).from(users).where(isPersonCalled(q));
+  const people = db.select({ id: users.id }).from(users).where(isPerson(q));
   return or(inArray(bookings.surferId, people), inArray(bookings.vendorId, people));
 }
 

@@ -98,6 +98,7 @@ test("search reads names and emails as literal text, in any case", async () => {
   const found = async (q) =>
     idsOf((await admin.get(`/admin/vendors?q=${encodeURIComponent(q)}`)).items);
 
-  for (const q of ["jose", "%", "KAHUNA_1@"]) expect(await found(q)).toEqual([jose.id]);
+  for (const q of ["jose", "%", "KAHUNA_1@", jose.id.toUpperCase()])
+    expect(await found(q)).toEqual([jose.id]);
   expect(await found("J_s")).toEqual([]);
 });

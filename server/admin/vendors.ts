@@ -16,7 +16,7 @@ import { conflict, notFound } from "@/server/http/refusals";
 import { notify } from "@/server/notifications/notify";
 import { lockVendor, saveVendor } from "@/server/vendors/store";
 import { record } from "./record";
-import { isPersonCalled } from "./search";
+import { isPerson } from "./search";
 
 const OUTCOMES = {
   accept: { action: "vendor_accepted", title: "Your application was accepted" },
@@ -94,7 +94,7 @@ export const vendorQueueHandlers: Handlers = {
       .where(
         and(
           approval && eq(vendors.approval, approval),
-          q ? isPersonCalled(q) : undefined,
+          q ? isPerson(q) : undefined,
           sql`(${vendors.appliedAt}, ${vendors.id}) ${beyond} (${iso(key)}, ${id})`,
         ),
       )

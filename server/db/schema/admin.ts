@@ -22,6 +22,8 @@ export const reports = pgTable(
   },
   (table) => [
     uniqueIndex("reports_once").on(table.refId, table.kind, table.reporterId).where(isOpenReport),
+    index("reports_subject").on(table.subjectId),
+    index("reports_reporter").on(table.reporterId),
     index("reports_queue").on(table.createdAt, table.id).where(isOpenReport),
   ],
 );

@@ -44,6 +44,7 @@ export const holds = pgTable(
   },
   (table) => [
     index("holds_vendor").on(table.vendorId).where(holdBlocks),
+    index("holds_surfer_all").on(table.surferId),
     index("holds_surfer").on(table.surferId).where(holdBlocks),
   ],
 );
@@ -124,7 +125,10 @@ export const deliveredMedia = pgTable(
       .references(() => media.id),
     order: integer().notNull(),
   },
-  (table) => [unique("delivered_once").on(table.bookingId, table.mediaId)],
+  (table) => [
+    unique("delivered_once").on(table.bookingId, table.mediaId),
+    index("delivered_media_file").on(table.mediaId),
+  ],
 );
 
 export const reviews = pgTable(

@@ -13,6 +13,8 @@ export const media = pgTable(
     height: integer().notNull(),
     durationMs: integer(),
     placeholder: text().notNull(),
+    /** Its size on disk. 0 where that was never measured. */
+    bytes: tally(),
     /** Avatars and portfolio items that show this file. While there is one, anyone may fetch it. */
     publicUses: tally(),
     /** Messages and deliveries that show this file. */
@@ -29,6 +31,7 @@ export const media = pgTable(
     convertAttempts: tally(),
   },
   (table) => [
+    index("media_owner").on(table.ownerId, table.createdAt),
     index("media_unused")
       .on(table.createdAt)
       .where(sql`public_uses + private_uses = 0 and removed_at is null`),

@@ -33,6 +33,9 @@ export const notifications = pgTable(
     uniqueIndex("notifications_collapse")
       .on(table.userId, table.kind, table.refId)
       .where(isCollapsible),
+    index("notifications_reminding_of")
+      .on(table.aboutId)
+      .where(sql`kind = 'session_reminder'`),
     index("notifications_mail")
       .on(table.mailAt)
       .where(sql`mail_at is not null`),

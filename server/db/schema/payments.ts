@@ -31,6 +31,9 @@ export const paymentOperations = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.bookingId, table.kind] }),
+    index("payment_operations_cards")
+      .on(table.surferId)
+      .where(sql`kind = 'authorize'`),
     index("payment_operations_due")
       .on(table.dueAt)
       .where(sql`due_at is not null`),

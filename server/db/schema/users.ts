@@ -49,5 +49,8 @@ export const tokens = pgTable(
 export const blocks = pgTable(
   "blocks",
   { blockerId: userRef(), blockedId: userRef(), createdAt: instant().notNull() },
-  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index("blocks_blocked").on(table.blockedId),
+  ],
 );
