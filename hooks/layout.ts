@@ -21,3 +21,15 @@ export function useBarInsets() {
 
 /** The app's width, which is less than the window's when the window is wide. */
 export const useColumnWidth = () => Math.min(useWindowDimensions().width, size.column);
+
+/** There is little room across: a small phone, or a larger one with large text. */
+export function useNarrow() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 350;
+}
+
+/** There is little room from top to bottom. */
+export function useShort() {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < 700;
+}

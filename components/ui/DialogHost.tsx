@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Modal, Platform, ScrollView, View } from "react-native";
+import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { radius, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
@@ -117,6 +117,8 @@ const useStyles = makeStyles((palette) => ({
     maxWidth: 400,
     maxHeight: "85%",
     borderRadius: radius.panel,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.border,
     backgroundColor: palette.card,
   },
   content: { padding: space.lg, gap: space.md },

@@ -1,5 +1,5 @@
 import { useState, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { radius, size, space } from "@/constants/theme";
 import { font, textStyles } from "@/constants/type";
 import { makeStyles, usePalette } from "@/hooks/theme";
@@ -15,6 +15,11 @@ interface Props extends TextInputProps {
   limit?: number;
   ref?: Ref<TextInput>;
 }
+
+// In a browser, a box would keep its height as text is added, and Enter would take the focus away.
+const inBrowsers = Platform.select<{ grows?: object; keepsFocus?: TextInputProps }>({
+  web: { grows: { fieldSizing: "content" }, keepsFocus: { blurOnSubmit: false } },
+});
 
 export function Field({ label, error, hint, limit, style, onFocus, onBlur, ...input }: Props) {
   const styles = useStyles();
@@ -41,11 +46,12 @@ export function Field({ label, error, hint, limit, style, onFocus, onBlur, ...in
         }}
         style={[
           styles.input,
-          input.multiline && styles.multiline,
+          input.multiline && [styles.multiline, inBrowsers?.grows],
           focused && styles.focused,
           Boolean(error) && styles.invalid,
           style,
         ]}
+        {...inBrowsers?.keepsFocus}
         {...input}
       />
       {Boolean(error || hint || limit) && (

@@ -9,6 +9,8 @@ import { Text } from "./Text";
 
 interface Props {
   title: string;
+  /** Cuts off a title that can be long, such as a name. */
+  titleLines?: number;
   subtitle?: string;
   icon?: IconName;
   /** In place of the icon, such as an Avatar. */
@@ -33,7 +35,9 @@ export function Row(props: Props) {
         </View>
       )}
       <View style={styles.titles}>
-        <Text color={destructive ? "error" : "text"}>{title}</Text>
+        <Text color={destructive ? "error" : "text"} numberOfLines={props.titleLines}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="small" color="muted">
             {subtitle}

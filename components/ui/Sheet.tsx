@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { Animated, Easing, Modal, ScrollView, View } from "react-native";
+import { Animated, Easing, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
@@ -84,5 +84,11 @@ const useStyles = makeStyles((palette) => ({
   head: { flexDirection: "row", alignItems: "center", padding: space.sm, paddingLeft: space.md },
   title: { flex: 1 },
   content: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.md },
-  footer: { padding: space.md, paddingTop: space.sm, gap: space.sm },
+  footer: {
+    padding: space.md,
+    paddingTop: 12,
+    gap: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.border,
+  },
 }));
