@@ -55,6 +55,10 @@ test("an admin finds a booking by either side or by its id, and cancels it in fu
   expect(await found("q=kealoha")).toEqual([request.id, id]);
   expect(await found(`q=${vendor.email}&status=confirmed`)).toEqual([id]);
   expect(await found(`q=${id}`)).toEqual([id]);
+  expect(await found("q=quixote")).toEqual([]);
+  // A name that many people share is searched another way.
+  for (let count = 0; count < 60; count++) await server.newSurfer({ displayName: "Kealoha" });
+  expect(await found("q=kealoha")).toEqual([request.id, id]);
 
   expect((await admin.request("POST", `/admin/bookings/${request.id}/cancel`)).status).toBe(409);
   expect(await recordOf(admin, request.id)).toEqual([]);

@@ -15,10 +15,15 @@ import { eraseGroundsIfDeleted } from "@/server/privacy/erase";
 import { record } from "./record";
 import { isPerson } from "./search";
 
-function matching(db: Db, q: string) {
+/** Up to this many people's bookings are fetched and sorted. With more, a page soon fills anyway. */
+const FEW_PEOPLE = 50;
+
+async function matching(db: Db, q: string) {
   if (Id.safeParse(q).success) return eq(bookings.id, q);
-  const people = db.select({ id: users.id }).from(users).where(isPerson(q));
-  return or(inArray(bookings.surferId, people), inArray(bookings.vendorId, people));
+  const people = () => db.select({ id: users.id }).from(users).where(isPerson(q));
+  const found = await people().limit(FEW_PEOPLE + 1);
+  const among = found.length > FEW_PEOPLE ? people() : found.map(({ id }) => id);
+  return or(inArray(bookings.surferId, among), inArray(bookings.vendorId, among));
 }
 
 const rule =
@@ -59,7 +64,7 @@ export const bookingAdminHandlers: Handlers = {
       .where(
         and(
           status && eq(bookings.status, status),
-          q ? matching(ctx.db, q) : undefined,
+          q ? await matching(ctx.db, q) : undefined,
           sql`(${bookings.startAt}, ${bookings.id}) < (${iso(key)}, ${id})`,
         ),
       )

@@ -1,115 +1,85 @@
-import { and, desc, eq, isNull, or, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { ReportKind } from "@/domain/moderation";
-import { type Db, prepared } from "@/server/db/database";
+import { type Db, only, prepared } from "@/server/db/database";
 import type { ReportRow } from "@/server/db/schema/admin";
-import { reviews } from "@/server/db/schema/bookings";
-import { messages, threads } from "@/server/db/schema/chat";
-import { media, type MediaRow } from "@/server/db/schema/media";
-import { users } from "@/server/db/schema/users";
-import { portfolioItems, vendors } from "@/server/db/schema/vendors";
+import type { Showable } from "@/server/media/links";
+import { showableJson } from "@/server/media/showable";
 
 /** How many of a person's latest messages a report shows. */
 const MESSAGES_SHOWN = 20;
 
-type Target = Pick<ReportRow, "refId" | "reporterId">;
-
 /** Content as it is now, and whose it is. */
-interface Content {
+export interface Content {
   subjectId: string;
   texts: (string | null)[];
-  files: (MediaRow | null)[];
+  files: Showable[];
 }
 
-const includes = (userId: string) => or(eq(threads.surferId, userId), eq(threads.vendorId, userId));
+const inReportersChat = sql`reports.reporter_id in (surfer_id, vendor_id)`;
 
-export async function threadBetween(db: Db, oneId: string, otherId: string) {
-  const [thread] = await db
-    .select({ id: threads.id })
-    .from(threads)
-    .where(and(includes(oneId), includes(otherId)));
-  return thread?.id;
-}
+/** Joins the `bodies` and `pictures` of what one person last sent in one thread. */
+const withMessages = (threadId: SQL, senderId: SQL) => sql`cross join lateral (
+  select array_agg(body order by seq) as bodies, array_agg(media_id order by seq) as pictures
+  from (
+    select body, media_id, seq from messages where thread_id = ${threadId} and sender_id = ${senderId}
+    order by seq desc limit ${sql.raw(String(MESSAGES_SHOWN))}
+  ) latest) sent`;
 
-async function latestMessages(db: Db, reporterId: string, which: SQL | undefined) {
-  const rows = await db
-    .select({ senderId: messages.senderId, body: messages.body, file: media })
-    .from(messages)
-    .innerJoin(threads, and(eq(threads.id, messages.threadId), includes(reporterId)))
-    .leftJoin(media, eq(media.id, messages.mediaId))
-    .where(which)
-    .orderBy(desc(messages.seq))
-    .limit(MESSAGES_SHOWN);
-  rows.reverse();
-  return {
-    senderId: rows[0]?.senderId,
-    texts: rows.map((row) => row.body),
-    files: rows.map((row) => row.file),
-  };
-}
+const threadWithReporter = sql`(select id from threads where (surfer_id, vendor_id)
+  in ((reports.reporter_id, reports.ref_id), (reports.ref_id, reports.reporter_id)))`;
 
-const personById = prepared((db) =>
-  db
-    .select({ name: users.displayName, avatar: media, vendor: vendors })
-    .from(users)
-    .leftJoin(media, eq(media.id, users.avatarMediaId))
-    .leftJoin(vendors, eq(vendors.id, users.id))
-    .where(and(eq(users.id, sql.placeholder("id")), isNull(users.deletedAt)))
-    .prepare("reported_person"),
+const peerId = sql`case reports.reporter_id when surfer_id then vendor_id else surfer_id end`;
+
+/**
+ * Each selects an author, texts and file ids. It finds nothing once the content is gone, or in a
+ * chat that is not the reporter's.
+ */
+const CONTENT: Record<ReportKind, SQL> = {
+  profile: sql`
+    select id, array[bio, included] || array(select value from jsonb_each_text(meeting_points)),
+      array[avatar_media_id]
+    from vendors join users using (id) where id = reports.ref_id and deleted_at is null`,
+  portfolio_item: sql`
+    select vendor_id, array[caption], array[media_id] from portfolio_items where id = reports.ref_id`,
+  review: sql`
+    select surfer_id, array[stars || ' of 5 stars', comment], null::uuid[]
+    from reviews where id = reports.ref_id`,
+  message: sql`
+    select sender_id, array[body], array[media_id]
+    from messages join threads on threads.id = thread_id
+    where messages.id = reports.ref_id and ${inReportersChat}`,
+  thread: sql`
+    select ${peerId}, bodies, pictures from threads ${withMessages(sql`threads.id`, peerId)}
+    where id = reports.ref_id and ${inReportersChat}`,
+  user: sql`
+    select id, bodies, array[avatar_media_id] || pictures
+    from users ${withMessages(threadWithReporter, sql`users.id`)}
+    where id = reports.ref_id and deleted_at is null`,
+};
+
+const ofEachKind = Object.entries(CONTENT).map(
+  ([kind, content]) => sql`select * from (${content}) one where reports.kind = '${sql.raw(kind)}'`,
 );
 
-const findPerson = async (db: Db, id: string) => (await personById(db).execute({ id }))[0];
+/** Selects what a row of `reports` points at. */
+export const reportedContent = sql<Content | null>`(
+  select json_build_object('subjectId', subject_id, 'texts', coalesce(texts, '{}'), 'files', array(
+    select ${showableJson} from media where id = any(file_ids) order by array_position(file_ids, id)))
+  from (${sql.join(ofEachKind, sql` union all `)}) content (subject_id, texts, file_ids))`;
 
-/** Each finds nothing once the content is gone, or in a chat that is not the reporter's. */
-export const findReported: Record<
-  ReportKind,
-  (db: Db, target: Target) => Promise<Content | undefined>
-> = {
-  async profile(db, { refId }) {
-    const person = await findPerson(db, refId);
-    if (!person?.vendor) return undefined;
-    const { bio, included, meetingPoints } = person.vendor;
-    const texts = [bio, included, ...Object.values(meetingPoints)];
-    return { subjectId: refId, texts, files: [person.avatar] };
-  },
+const { placeholder } = sql;
 
-  async portfolio_item(db, { refId }) {
-    const [found] = await db
-      .select({ item: portfolioItems, file: media })
-      .from(portfolioItems)
-      .innerJoin(media, eq(media.id, portfolioItems.mediaId))
-      .where(eq(portfolioItems.id, refId));
-    return (
-      found && { subjectId: found.item.vendorId, texts: [found.item.caption], files: [found.file] }
-    );
-  },
+const contentOf = prepared((db) =>
+  db
+    .select({ content: reportedContent })
+    .from(
+      sql`(values (${placeholder("kind")}::text, ${placeholder("refId")}::uuid,
+        ${placeholder("reporterId")}::uuid)) reports (kind, ref_id, reporter_id)`,
+    )
+    .prepare("reported_content"),
+);
 
-  async review(db, { refId }) {
-    const [review] = await db.select().from(reviews).where(eq(reviews.id, refId));
-    if (!review) return undefined;
-    const texts = [`${review.stars} of 5 stars`, review.comment];
-    return { subjectId: review.surferId, texts, files: [] };
-  },
-
-  async message(db, { refId, reporterId }) {
-    const { senderId, ...content } = await latestMessages(db, reporterId, eq(messages.id, refId));
-    return senderId ? { subjectId: senderId, ...content } : undefined;
-  },
-
-  async thread(db, { refId, reporterId }) {
-    const [thread] = await db
-      .select()
-      .from(threads)
-      .where(and(eq(threads.id, refId), includes(reporterId)));
-    if (!thread) return undefined;
-    const subjectId = thread.surferId === reporterId ? thread.vendorId : thread.surferId;
-    const theirs = and(eq(messages.threadId, refId), eq(messages.senderId, subjectId));
-    return { subjectId, ...(await latestMessages(db, reporterId, theirs)) };
-  },
-
-  async user(db, { refId, reporterId }) {
-    const person = await findPerson(db, refId);
-    if (!person) return undefined;
-    const { texts, files } = await latestMessages(db, reporterId, eq(messages.senderId, refId));
-    return { subjectId: refId, texts, files: [person.avatar, ...files] };
-  },
-};
+export const findReported = async (
+  db: Db,
+  target: Pick<ReportRow, "kind" | "refId" | "reporterId">,
+) => only(await contentOf(db).execute(target)).content;

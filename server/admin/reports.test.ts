@@ -5,6 +5,8 @@ import { newVendor } from "@/server/testing/market";
 import { sharedTestServer } from "@/server/testing/server";
 import { allPages, completedSession, recordOf, say } from "./testing/scenes";
 
+const RUDE_BIO = "Rude words, and enough of them to make a whole bio.";
+
 const server = sharedTestServer();
 let admin, surfer;
 beforeEach(async () => {
@@ -61,12 +63,19 @@ test("a removed portfolio item stops being served, and can hide its vendor", asy
 });
 
 test("a removed profile loses its name, picture and words", async () => {
-  const vendor = await newVendor(server, { displayName: "Rude Name" });
+  const vendor = await newVendor(server, { displayName: "Rude Name", bio: RUDE_BIO });
+  await vendor.patch("/vendors/me", { meetingPoints: { [vendor.beachId]: "Rude place" } });
   const { avatarUrl } = await vendor.patch("/me", {
     avatarMediaId: (await upload(vendor)).mediaId,
   });
 
-  await remove(await report(surfer, "profile", vendor.id));
+  const id = await report(surfer, "profile", vendor.id);
+  expect(await inQueue(id)).toMatchObject({
+    texts: [RUDE_BIO, "Rude place"],
+    media: [{ kind: "photo", thumbUrl: expect.stringContaining(avatarUrl) }],
+  });
+
+  await remove(id);
   expect(await statusOf(avatarUrl)).toBe(404);
   expect(await vendor.get("/vendors/me")).toMatchObject({
     displayName: "Lineup member",

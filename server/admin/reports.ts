@@ -5,7 +5,8 @@ import { iso } from "@/domain/time";
 import type { Report } from "@/domain/wire/admin";
 import { toPerson } from "@/server/auth/people";
 import { type Context, transact } from "@/server/context";
-import { only } from "@/server/db/database";
+import { only, prepared } from "@/server/db/database";
+import { pageLimit } from "@/server/db/planning";
 import { isOpenReport, type ReportRow, reports } from "@/server/db/schema/admin";
 import { type UserRow, users } from "@/server/db/schema/users";
 import { type Call, done, type Handlers } from "@/server/http/handler";
@@ -14,17 +15,37 @@ import { badField, conflict, notFound } from "@/server/http/refusals";
 import { signedView } from "@/server/media/links";
 import { adminIds } from "@/server/notifications/notify";
 import { record } from "./record";
-import { findReported } from "./reported";
+import { type Content, findReported, reportedContent } from "./reported";
 import { takeDown } from "./takeDown";
 
 const subjects = alias(users, "subjects");
 
-async function toReport(
-  ctx: Context,
-  { report, reporter, subject }: { report: ReportRow; reporter: UserRow; subject: UserRow },
-): Promise<Report> {
+const { placeholder } = sql;
+
+const oldestOpen = prepared((db) =>
+  db
+    .select({ report: reports, reporter: users, subject: subjects, content: reportedContent })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporterId))
+    .innerJoin(subjects, eq(subjects.id, reports.subjectId))
+    .where(
+      sql`${isOpenReport} and (${reports.createdAt}, ${reports.id}) > (${placeholder("after")}, ${placeholder("id")})`,
+    )
+    .orderBy(reports.createdAt, reports.id)
+    .limit(pageLimit)
+    .prepare("oldest_open_reports"),
+);
+
+interface QueuedReport {
+  report: ReportRow;
+  reporter: UserRow;
+  subject: UserRow;
+  content: Content | null;
+}
+
+function toReport(ctx: Context, { report, reporter, subject, content }: QueuedReport): Report {
   const { id, kind, refId, reason } = report;
-  const { texts = [], files = [] } = (await findReported[kind](ctx.db, report)) ?? {};
+  const { texts = [], files = [] } = content ?? {};
   return {
     id,
     kind,
@@ -37,7 +58,7 @@ async function toReport(
       hasProfile: subject.role === "vendor" && subject.deletedAt === null,
     },
     texts: texts.flatMap((text) => text || []),
-    media: files.flatMap((file) => (file ? signedView(ctx, file) : [])),
+    media: files.map((file) => signedView(ctx, file)),
   };
 }
 
@@ -50,7 +71,7 @@ const close =
       if (!report) throw notFound("report");
       const { id, kind, refId, subjectId } = report;
       const removing = action === "content_removed";
-      if (removing && (await findReported[kind](tx.db, report))) await takeDown[kind](tx, report);
+      if (removing && (await findReported(tx.db, report))) await takeDown[kind](tx, report);
 
       // Others who report a person or a chat saw other messages, so their reports stay open.
       const sameContent = removing && kind !== "user" && kind !== "thread";
@@ -77,7 +98,7 @@ export const reportHandlers: Handlers = {
     await ctx.limit("reports", caller.id);
     return transact(ctx, async (tx) => {
       const report = { ...body, reporterId: caller.id };
-      const { subjectId } = (await findReported[body.kind](tx.db, report)) ?? {};
+      const { subjectId } = (await findReported(tx.db, report)) ?? {};
       if (!subjectId) throw notFound(REPORT_LABELS[body.kind]);
       if (subjectId === caller.id) throw badField("refId", "You can't report yourself.");
       tx.changed(await adminIds(tx.db), "admin");
@@ -97,21 +118,12 @@ export const reportHandlers: Handlers = {
 
   async "GET /admin/reports"({ ctx, query: { limit, cursor } }) {
     const { key, id } = readCursor(cursor, FROM_LOWEST);
-    const rows = await ctx.db
-      .select({ report: reports, reporter: users, subject: subjects })
-      .from(reports)
-      .innerJoin(users, eq(users.id, reports.reporterId))
-      .innerJoin(subjects, eq(subjects.id, reports.subjectId))
-      .where(and(isOpenReport, sql`(${reports.createdAt}, ${reports.id}) > (${iso(key)}, ${id})`))
-      .orderBy(reports.createdAt, reports.id)
-      .limit(limit + 1);
-    const { items, nextCursor } = toPage(
-      rows,
+    return toPage(
+      await oldestOpen(ctx.db).execute({ after: iso(key), id, limit: limit + 1 }),
       limit,
       ({ report }) => ({ key: report.createdAt, id: report.id }),
       (row) => toReport(ctx, row),
     );
-    return { items: await Promise.all(items), nextCursor };
   },
 
   "POST /admin/reports/:id/remove": close("content_removed"),

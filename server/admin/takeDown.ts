@@ -1,16 +1,16 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, inArray, isNull } from "drizzle-orm";
 import type { ReportKind } from "@/domain/moderation";
 import { named } from "@/server/auth/people";
 import { eraseMessage, eraseMessages } from "@/server/chat/erase";
 import type { Tx } from "@/server/context";
 import type { ReportRow } from "@/server/db/schema/admin";
 import { reviews } from "@/server/db/schema/bookings";
+import { threads } from "@/server/db/schema/chat";
 import { users } from "@/server/db/schema/users";
 import { detachMedia } from "@/server/media/attach";
 import { notify } from "@/server/notifications/notify";
 import { removePortfolioItem } from "@/server/vendors/portfolio";
 import { lockVendor, saveVendor } from "@/server/vendors/store";
-import { threadBetween } from "./reported";
 
 const NAME_REMOVED = "Lineup member";
 
@@ -75,8 +75,12 @@ export const takeDown: Record<ReportKind, (tx: Tx, report: ReportRow) => Promise
 
   async user(tx, { subjectId, reporterId }) {
     const clearIdentity = await lockIdentity(tx, subjectId);
-    const threadId = await threadBetween(tx.db, subjectId, reporterId);
-    if (threadId) await eraseMessages(tx, { threadId, senderId: subjectId });
+    const pair = [subjectId, reporterId];
+    const [thread] = await tx.db
+      .select({ id: threads.id })
+      .from(threads)
+      .where(and(inArray(threads.surferId, pair), inArray(threads.vendorId, pair)));
+    if (thread) await eraseMessages(tx, { threadId: thread.id, senderId: subjectId });
     await clearIdentity();
   },
 };

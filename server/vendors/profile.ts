@@ -11,6 +11,7 @@ import { users } from "@/server/db/schema/users";
 import { vendors } from "@/server/db/schema/vendors";
 import type { Handlers } from "@/server/http/handler";
 import { notFound } from "@/server/http/refusals";
+import { showableJson } from "@/server/media/showable";
 import { opensForViewer, viewer } from "./access";
 import { agendaColumns, agendaFor } from "./agenda";
 import { cardColumns, toCard } from "./card";
@@ -25,10 +26,9 @@ const beaches = sql<(VendorProfile["beaches"][number] & Place)[]>`(
 const portfolio = sql<Shown[]>`(
   select coalesce(json_agg(json_build_object(
     'item', json_build_object('id', item.id, 'caption', item.caption, 'order', item."order"),
-    'file', json_build_object('id', file.id, 'kind', file.kind, 'placeholder', file.placeholder,
-      'width', file.width, 'height', file.height, 'durationMs', file.duration_ms)
+    'file', ${showableJson}
   ) order by item."order"), '[]')
-  from portfolio_items item join media file on file.id = item.media_id
+  from portfolio_items item join media on media.id = item.media_id
   where item.vendor_id = vendors.id)`;
 
 export const profileColumns = {
