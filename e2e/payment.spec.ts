@@ -53,14 +53,37 @@ test("a double tap and two lost replies charge once", async ({ demo, till: { pag
   expect(await allPayments(demo)).toEqual(["authorize 13200"]);
 });
 
+test("server faults end in one charge, whether or not the payment arrived", async ({
+  demo,
+  till,
+}) => {
+  const { page, surfer } = till;
+  let arrives = false;
+  await page.route(PAY, async (route) => {
+    if (arrives) await route.fetch();
+    await route.fulfill({ status: 500, json: { error: { code: "internal", message: "Sorry." } } });
+  });
+  await payNow(page).click();
+  await expect(page.getByRole("alert")).toContainText("The payment didn't go through.");
+  expect(await allPayments(demo)).toEqual([]);
+
+  arrives = true;
+  await payNow(page).click();
+  await expectStatus(page, "Requested");
+  expect((await surfer.get("/bookings")).items).toHaveLength(1);
+  expect(await allPayments(demo)).toEqual(["authorize 13200"]);
+});
+
 test("a payment cut off by a restart is followed up", async ({ demo, till: { page } }) => {
   let delivered = false;
-  await page.route(PAY, async (route) => {
-    if (!delivered) delivered = (await route.fetch()).ok();
+  await page.route("**/bookings/**", async (route) => {
+    if (!delivered && route.request().url().endsWith("/pay")) {
+      delivered = (await route.fetch()).ok();
+    }
     await route.abort();
   });
   await payNow(page).click();
-  await expect(page.getByText("Confirming your payment")).toBeVisible();
+  await expect(page.getByText("Your payment isn't confirmed yet")).toBeVisible();
   const context = page.context();
   await page.close();
 

@@ -6,7 +6,7 @@ import { api } from "@/services/api";
 import { refetchTopics } from "@/services/queryClient";
 import { serverNow } from "@/services/serverClock";
 import { uuid } from "@/services/uuid";
-import { payForHold, usePayment } from "@/stores/payment";
+import { payForHold, paymentFailure, usePayment, wasSignedOut } from "@/stores/payment";
 import { toast } from "@/stores/toast";
 import { ApiError, errorMessage } from "@/utils/errors";
 
@@ -22,7 +22,7 @@ export interface Checkout {
 }
 
 interface Outcomes {
-  onPaid: (bookings: Booking[]) => void;
+  onPaid: (first: Booking) => void;
   /** The server would not hold the order. */
   onRefused: (error: unknown, order: Order) => void;
 }
@@ -84,16 +84,16 @@ export function useCheckout({ onPaid, onRefused }: Outcomes) {
     if (repriced) return;
 
     live.current.unpaid = null;
-    await payForHold({ holdId: hold.id, cardToken }).then(
-      (bookings) => {
+    await payForHold({ holdId: hold.id, cardToken, expiresAt: Date.parse(hold.expiresAt) }).then(
+      (first) => {
         setCheckout(null);
-        if (live.current.mounted) onPaid(bookings);
+        if (live.current.mounted) onPaid(first);
         else toast("Your payment went through. The booking is under Active.");
       },
       (error: unknown) => {
-        if (live.current.wanted) setCheckout({ order, hold, refusal: errorMessage(error) });
-        else if (live.current.mounted) onRefused(error, order);
-        else toast(`Your session wasn't booked. ${errorMessage(error)}`, "error");
+        const inSheet = live.current.wanted && !wasSignedOut(error);
+        if (inSheet) setCheckout({ order, hold, refusal: errorMessage(error) });
+        else toast(paymentFailure(error), "error");
       },
     );
   }

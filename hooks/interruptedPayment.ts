@@ -2,17 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { whenLabel } from "@/domain/wording";
 import { confirm } from "@/stores/dialog";
-import { resumePayment } from "@/stores/payment";
+import { paymentFailure, resumePayment } from "@/stores/payment";
 import { toast } from "@/stores/toast";
-import { errorMessage } from "@/utils/errors";
 
 /** Tells the surfer how a payment ended if the app closed before its answer came. */
 export function useInterruptedPayment() {
   const navigation = useNavigation();
   useEffect(() => {
     resumePayment().then(
-      async (bookings) => {
-        const [first] = bookings ?? [];
+      async (first) => {
         if (!first) return;
         const wanted = await confirm({
           title: "Your last payment went through",
@@ -24,7 +22,7 @@ export function useInterruptedPayment() {
         navigation.navigate("Tabs", { screen: "Active" }, { pop: true });
         navigation.navigate("BookingDetail", { bookingId: first.id });
       },
-      (error: unknown) => toast(`Your last payment wasn't taken. ${errorMessage(error)}`, "error"),
+      (error: unknown) => toast(paymentFailure(error), "error"),
     );
   }, [navigation]);
 }

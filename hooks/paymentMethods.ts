@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { openBrowserAsync } from "expo-web-browser";
 import { useState } from "react";
+import type { PaymentMethod } from "@/domain/wire/checkout";
 import { api } from "@/services/api";
 import { serverUrl } from "@/services/serverUrl";
 import { useWrite } from "./query";
@@ -11,7 +12,7 @@ const LOOK_AGAIN_MS = 2000;
 export function usePaymentMethods() {
   const [picked, setPicked] = useState<string>();
   const [knownBeforeAdding, setKnownBeforeAdding] = useState<string[]>();
-  const newAmong = (methods: { token: string }[] = []) =>
+  const newAmong = (methods: PaymentMethod[] = []) =>
     methods.find(({ token }) => knownBeforeAdding?.includes(token) === false);
 
   const query = useQuery({
@@ -36,5 +37,7 @@ export function usePaymentMethods() {
 
   const chosen =
     methods?.find(({ token }) => token === picked) ?? newAmong(methods) ?? methods?.[0];
-  return { query, chosenToken: chosen?.token, choose: setPicked, add };
+  return { query, chosen, choose: setPicked, add };
 }
+
+export type PaymentMethods = ReturnType<typeof usePaymentMethods>;

@@ -1,65 +1,74 @@
+import { onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 import type { Booking } from "@/domain/wire/bookings";
-import { api } from "@/services/api";
+import { type Attempt, sendPayment, tracePayment } from "@/services/paymentResult";
 import { refetchTopics } from "@/services/queryClient";
 import { userStorage } from "@/services/userStorage";
-import { ApiError } from "@/utils/errors";
+import { ApiError, errorMessage } from "@/utils/errors";
 import { onSignOut, useSession } from "./session";
 
-interface Attempt {
-  holdId: string;
-  cardToken: string;
+interface Payment {
+  attempt: Attempt | null;
+  /** `slow` after one try without a result, and `stalled` when tracing it found none either. */
+  delay: "none" | "slow" | "stalled";
+  /** Ends the pause before the next try. Null while a try is under way. */
+  checkNow: (() => void) | null;
 }
 
-/** The one payment whose result is not yet known. It outlives its screen, and a restart. */
-export const usePayment = create<{ attempt: Attempt | null; slow: boolean }>(() => ({
-  attempt: null,
-  slow: false,
-}));
+const idle: Payment = { attempt: null, delay: "none", checkNow: null };
 
-const forget = () => usePayment.setState({ attempt: null, slow: false });
+/** The one payment whose result is not yet known. It outlives its screen, and a restart. */
+export const usePayment = create<Payment>(() => idle);
+
+function forget() {
+  usePayment.getState().checkNow?.();
+  usePayment.setState(idle);
+}
+
 onSignOut(forget);
+onlineManager.subscribe((online) => online && usePayment.getState().checkNow?.());
 
 const SAVED_AS = "payment";
-const FIRST_PAUSE_MS = 500;
-const LONGEST_PAUSE_MS = 5000;
+const TRIES_BEFORE_TRACING = 3;
+const FIRST_PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 20_000;
 
 const storage = () => userStorage(useSession.getState().user?.id ?? "");
 // Storage can be full or blocked, and the payment is then followed only until the app closes.
 const ignore = () => null;
+const isCurrent = (attempt: Attempt) => usePayment.getState().attempt === attempt;
 
-/** Any other failure is the server's word that nothing was charged. */
-const leavesResultOpen = (error: unknown) =>
-  !(error instanceof ApiError) ||
-  error.status === 0 ||
-  error.status === 429 ||
-  error.status >= 500 ||
-  error.code === "payment_pending";
-
-/** The server gives the first result again for the same hold, so asking twice never pays twice. */
-async function askUntilAnswered(attempt: Attempt): Promise<Booking[]> {
-  const request = { params: { id: attempt.holdId }, body: { cardToken: attempt.cardToken } };
-  for (let pause = FIRST_PAUSE_MS; usePayment.getState().attempt === attempt; pause *= 2) {
-    try {
-      return (await api("POST /bookings/:id/pay", request)).bookings;
-    } catch (error) {
-      if (!leavesResultOpen(error)) throw error;
-      if (usePayment.getState().attempt === attempt) usePayment.setState({ slow: true });
-      await new Promise((resume) => setTimeout(resume, Math.min(pause, LONGEST_PAUSE_MS)));
+const pause = (ms: number, delay: Payment["delay"]) =>
+  new Promise<void>((resume) => {
+    const timer = setTimeout(checkNow, ms);
+    function checkNow() {
+      clearTimeout(timer);
+      usePayment.setState({ checkNow: null });
+      resume();
     }
+    usePayment.setState({ delay, checkNow });
+  });
+
+async function askUntilKnown(attempt: Attempt): Promise<Booking> {
+  for (let tries = 1; isCurrent(attempt); tries++) {
+    const tracing = tries >= TRIES_BEFORE_TRACING;
+    const booking = (await sendPayment(attempt)) ?? (tracing && (await tracePayment(attempt)));
+    if (booking) return booking;
+    const ms = Math.min(FIRST_PAUSE_MS * 2 ** (tries - 1), LONGEST_PAUSE_MS);
+    if (isCurrent(attempt)) await pause(ms, tracing ? "stalled" : "slow");
   }
-  throw new ApiError(401, "signed_out", "Sign in to see whether your payment went through.");
+  throw new ApiError(401, "signed_out", "You were signed out.");
 }
 
-/** Gives the new bookings, or throws the refusal. It does not end without one or the other. */
-export async function payForHold(attempt: Attempt): Promise<Booking[]> {
+/** Gives the first new booking, or throws the refusal. It does not end without one or the other. */
+export async function payForHold(attempt: Attempt): Promise<Booking> {
   const saved = storage();
-  usePayment.setState({ attempt, slow: false });
+  usePayment.setState({ ...idle, attempt });
   await saved.setItem(SAVED_AS, JSON.stringify(attempt)).catch(ignore);
   try {
-    return await askUntilAnswered(attempt);
+    return await askUntilKnown(attempt);
   } finally {
-    if (usePayment.getState().attempt === attempt) {
+    if (isCurrent(attempt)) {
       await saved.removeItem(SAVED_AS).catch(ignore);
       forget();
       void refetchTopics(["bookings", "slots"]);
@@ -68,7 +77,16 @@ export async function payForHold(attempt: Attempt): Promise<Booking[]> {
 }
 
 /** Follows up a payment that was cut off when the app closed. Null if there is none. */
-export async function resumePayment(): Promise<Booking[] | null> {
+export async function resumePayment(): Promise<Booking | null> {
   const saved = await storage().getItem(SAVED_AS).catch(ignore);
   return saved && !usePayment.getState().attempt ? payForHold(JSON.parse(saved)) : null;
 }
+
+/** Signing out is the one end to a payment that leaves its result unknown. */
+export const wasSignedOut = (error: unknown) => error instanceof ApiError && error.status === 401;
+
+/** How a payment failed, for someone who is no longer looking at its sheet. */
+export const paymentFailure = (error: unknown) =>
+  wasSignedOut(error)
+    ? "Sign in to see under Active whether your payment went through."
+    : `Your session wasn't booked. ${errorMessage(error)}`;

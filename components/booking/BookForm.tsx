@@ -53,8 +53,7 @@ export function BookForm({ vendor, link }: Props) {
   }, [bookedId, navigation]);
 
   const { checkout, busy, begin, pay, close } = useCheckout({
-    onPaid([first]) {
-      if (!first) return;
+    onPaid(first) {
       const { Success, Warning } = Haptics.NotificationFeedbackType;
       void Haptics.notificationAsync(first.status === "declined" ? Warning : Success);
       setBookedId(first.id);
@@ -83,8 +82,8 @@ export function BookForm({ vendor, link }: Props) {
     return {
       label: "Pay",
       needsNetwork: true,
-      loading: busy && !checkout,
-      disabled: openings.stale || (unanswered && !busy),
+      loading: busy && !checkout && !unanswered,
+      disabled: openings.stale || unanswered,
       onPress() {
         if (form.noteProblem) return scrollTo("Review");
         setRefusal(undefined);

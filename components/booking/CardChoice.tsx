@@ -1,32 +1,25 @@
 import { View } from "react-native";
-import { Button, Icon, Notice, Skeleton, Tap, Text } from "@/components/ui";
+import { Button, Icon, Skeleton, Tap, Text } from "@/components/ui";
 import { radius, size, space } from "@/constants/theme";
-import type { usePaymentMethods } from "@/hooks/paymentMethods";
+import type { PaymentMethods } from "@/hooks/paymentMethods";
 import { makeStyles } from "@/hooks/theme";
-import { errorMessage } from "@/utils/errors";
 
 interface Props {
-  cards: ReturnType<typeof usePaymentMethods>;
+  cards: PaymentMethods;
   disabled: boolean;
 }
 
-export function CardChoice({ cards: { query, chosenToken, choose, add }, disabled }: Props) {
+/** The surfer's cards. Without any, the sheet's main button is the way on. */
+export function CardChoice({ cards: { query, chosen: chosenCard, choose, add }, disabled }: Props) {
   const styles = useStyles();
-  if (!query.data) {
-    return query.error ? (
-      <Notice tone="error" title="Your cards didn't load" message={errorMessage(query.error)}>
-        <Button compact variant="secondary" label="Retry" onPress={query.refetch} />
-      </Notice>
-    ) : (
-      <Skeleton height={2 * size.control + space.sm} />
-    );
-  }
+  if (query.isPending) return <Skeleton height={2 * size.control + space.sm} />;
+  if (!query.data?.length) return null;
 
   return (
     <View>
       <View role="radiogroup" aria-label="Pay with" style={styles.list}>
         {query.data.map(({ token, label }) => {
-          const chosen = token === chosenToken;
+          const chosen = token === chosenCard?.token;
           return (
             <Tap
               key={token}
@@ -49,14 +42,13 @@ export function CardChoice({ cards: { query, chosenToken, choose, add }, disable
       <Button
         compact
         needsNetwork
-        variant={query.data.length > 0 ? "plain" : "secondary"}
+        variant="plain"
         icon="plus"
         label="Add card"
         loading={add.isPending}
         disabled={disabled}
         onPress={add.mutate}
       />
-      {add.error && <Notice tone="error" message={errorMessage(add.error)} />}
     </View>
   );
 }

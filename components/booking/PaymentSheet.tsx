@@ -1,17 +1,15 @@
-import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, Notice, OfflineNotice, Sheet } from "@/components/ui";
+import { Sheet } from "@/components/ui";
 import { space } from "@/constants/theme";
-import { dollars } from "@/domain/money";
 import type { VendorProfile } from "@/domain/wire/vendors";
 import type { Checkout } from "@/hooks/checkout";
 import { usePaymentMethods } from "@/hooks/paymentMethods";
-import { DOUBLE_TAP_MS } from "@/utils/doubleTap";
+import { usePayment } from "@/stores/payment";
 import { planLabel } from "@/utils/sessionWords";
 import { CardChoice } from "./CardChoice";
 import { Fact } from "./Fact";
 import { HoldCountdown } from "./HoldCountdown";
-import { PaymentNotice } from "./PaymentNotice";
+import { PaymentFoot } from "./PaymentFoot";
 import { PriceBreakdown } from "./PriceBreakdown";
 import { Terms } from "./Terms";
 
@@ -23,54 +21,17 @@ interface Props {
   onClose: () => void;
 }
 
-/** Pay lies where the finger has just been, so a double tap must not reach it with a new total. */
-function useHasBeenSeen(totalCents: number) {
-  const [seenCents, setSeenCents] = useState<number>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSeenCents(totalCents), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [totalCents]);
-  return seenCents === totalCents;
-}
-
 export function PaymentSheet({ vendor, checkout, paying, onPay, onClose }: Props) {
-  const { order, hold, refusal, repriced } = checkout;
+  const { order, hold, refusal } = checkout;
   const cards = usePaymentMethods();
-  const seen = useHasBeenSeen(hold.totalCents);
   const starts = order.startAts.map((start) => Date.parse(start));
   const beach = vendor.beaches.find(({ id }) => id === order.beachId);
-  const total = dollars(hold.totalCents);
-
-  const footer = (
-    <>
-      {paying ? <PaymentNotice /> : <OfflineNotice to="pay" />}
-      {refusal && !paying && (
-        <Notice
-          tone="error"
-          title={refusal}
-          message="Nothing was charged, and nothing is booked."
-        />
-      )}
-      {repriced && (
-        <Notice
-          title="The price has changed"
-          message={`The total is now ${total}. Pay to agree.`}
-        />
-      )}
-      <Button
-        needsNetwork={!paying}
-        icon="lock"
-        label={`Pay ${total}`}
-        loading={paying}
-        disabled={!cards.chosenToken || !seen}
-        onPress={() => cards.chosenToken && onPay(cards.chosenToken)}
-      />
-    </>
-  );
+  const overdue = usePayment(({ delay }) => delay !== "none");
+  const footer = <PaymentFoot checkout={checkout} cards={cards} paying={paying} onPay={onPay} />;
 
   return (
     <Sheet visible title="Payment" onClose={onClose} footer={footer}>
-      {!refusal && <HoldCountdown expiresAt={hold.expiresAt} />}
+      {!refusal && !overdue && <HoldCountdown expiresAt={hold.expiresAt} />}
       <View testID="payment-summary" style={styles.summary}>
         <Fact
           icon="calendar"

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { openBrowserAsync } from "expo-web-browser";
+import { MINUTE } from "@/domain/time";
 import { userStorage } from "@/services/userStorage";
 import { testBooking } from "@/testing/bookings";
 import { checkoutReplies } from "@/testing/checkout";
-import { fakeApi, page, type Replies } from "@/testing/fakeApi";
+import { fakeApi, page, type Replies, TEST_NOW } from "@/testing/fakeApi";
 import { press } from "@/testing/press";
 import { renderScreen } from "@/testing/render";
 import { ApiError } from "@/utils/errors";
@@ -102,6 +103,57 @@ it("neither drops the hold nor takes another while the result is unknown", async
   expect(fakeApi.callsTo("DELETE /bookings/:id/hold")).toEqual([]);
 });
 
+describe("when paying keeps getting a server fault", () => {
+  const RELEASE = "DELETE /bookings/:id/hold";
+  const fault = () => Promise.reject(new ApiError(500, "internal", "Something went wrong."));
+  const begun = { [PAY]: fault, [RELEASE]: { released: false } };
+
+  it("calls off a payment that never began, so that the next one is safe", async () => {
+    const { currentRoute } = await openSheet({ [PAY]: fault });
+    await press("Pay $132.00");
+    await screen.findByText("The payment didn't go through.");
+    expect(fakeApi.callsTo(RELEASE).map(({ params }) => params.id)).toEqual(holdIds());
+
+    fakeApi.reply({ [PAY]: paid });
+    await press("Pay $132.00");
+    await waitFor(() => expect(currentRoute().name).toBe("BookingDetail"));
+    const [first, second] = holdIds();
+    expect(paidIds()).toEqual([first, first, first, second]);
+  });
+
+  it("offers no second payment while the first may have been taken, and finds its booking", async () => {
+    const { currentRoute } = await openSheet(begun);
+    await press("Pay $132.00");
+    await screen.findByText("Your payment isn't confirmed yet");
+    expect(screen.queryByRole("button", { name: "Pay $132.00" })).toBeNull();
+
+    fakeApi.reply({ "GET /bookings/:id": ({ params }) => testBooking({ id: params.id }) });
+    await press("Check again");
+    await waitFor(() => expect(currentRoute().params).toEqual({ bookingId: holdIds()[0] }));
+    expect(holdIds()).toHaveLength(1);
+  });
+
+  it("gives up only once the server can no longer book that hold", async () => {
+    await openSheet(begun);
+    await press("Pay $132.00");
+    await screen.findByText("Your payment isn't confirmed yet");
+    await act(async () => fakeApi.setNow(TEST_NOW + 20 * MINUTE));
+    await press("Check again");
+    await waitFor(() => expect(screen.getByRole("button", { name: "Check again" })).toBeEnabled());
+
+    await act(async () => fakeApi.setNow(TEST_NOW + 22 * MINUTE));
+    await press("Check again");
+    await screen.findByText("The payment didn't go through.");
+    expect(await userStorage("me").getItem("payment")).toBeNull();
+  });
+});
+
+it("claims no result when the sign-in ends before the answer", async () => {
+  await openSheet({ [PAY]: failingWith(new ApiError(401, "signed_out", "Sign in again.")) });
+  await press("Pay $132.00");
+  await screen.findByText("Sign in to see under Active whether your payment went through.");
+});
+
 it("follows up the payment that a restart cut off", async () => {
   const storage = userStorage("me");
   await storage.setItem("payment", JSON.stringify({ holdId: "earlier", cardToken: "visa" }));
@@ -120,16 +172,17 @@ it("gives the hold up when the sheet closes", async () => {
 });
 
 it("lets a surfer with no card add one on the processor's page", async () => {
+  const ADD = "Add a card to pay";
   open({
     "GET /payments/methods": page([]),
     "POST /payments/methods": { url: "https://pay.example.com/cards" },
   });
   await screen.findByRole("radio", { name: /^9:00 AM/ });
   await press("Pay");
-  await screen.findByRole("button", { name: "Add card" });
-  expect(payButton()).toBeDisabled();
+  await waitFor(() => expect(screen.getByRole("button", { name: ADD })).toBeEnabled());
+  expect(screen.queryByRole("button", { name: "Pay $132.00" })).toBeNull();
   fakeApi.reply({ "GET /payments/methods": page([{ token: "new", label: "Visa ending 1881" }]) });
-  await press("Add card");
+  await press(ADD);
 
   expect(openBrowserAsync).toHaveBeenCalledWith("https://pay.example.com/cards");
   expect(await screen.findByRole("radio", { name: "Visa ending 1881" })).toBeChecked();
