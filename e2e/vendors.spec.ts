@@ -59,6 +59,7 @@ test("a new vendor goes from sign-up to being booked", async ({ demo, page, open
   // Each step is on the server by the time the next one opens.
   await press(page, "Continue");
   await expect(page.getByText("Where do you work?")).toBeVisible();
+  await expect(page).toHaveURL(/\/welcome\/beaches$/);
   await page.reload();
   await press(page, "La Jolla Shores", "checkbox");
   await page.getByLabel("Where to meet at La Jolla Shores").fill("Tower 32");

@@ -43,7 +43,7 @@ export const useSetBlackout = () =>
     api(`${off ? "PUT" : "DELETE"} /vendors/me/blackouts/:date`, { params: { date } }),
   );
 
-/** A phone refetches when the page closes; a browser, when its tab is in front again. */
+/** iOS refetches when the page closes; Android and browsers, when the app is in front again. */
 export const useConnectPayouts = () =>
   useWrite(
     async () => {

@@ -1,4 +1,11 @@
-import { daylightHours, daylightSteps, fitsASession, moveEdge, nextWindow } from "./hours";
+import {
+  daylightHours,
+  daylightSteps,
+  edgeChoices,
+  fitsASession,
+  moveEdge,
+  nextWindow,
+} from "./hours";
 
 const at = (hour: number) => hour * 60;
 const winter = daylightHours("2027-12-21");
@@ -18,7 +25,7 @@ test("a window must leave a whole hour of daylight, from a half-hour start", () 
 test("a window never ends before it starts", () => {
   const window = { startMin: at(8), endMin: at(12) };
   expect(moveEdge(window, "startMin", at(13))).toEqual({ startMin: at(13), endMin: 1440 });
-  expect(moveEdge(window, "endMin", at(8))).toEqual({ startMin: 0, endMin: at(8) });
+  expect(edgeChoices(window, "endMin", [7, 8, 9].map(at))).toEqual([at(9), 1440]);
 });
 
 test("another window is offered only while there is daylight for it", () => {

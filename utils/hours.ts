@@ -47,6 +47,14 @@ export const withHours = (
     ...weekdays.flatMap((weekday) => hours.map((window) => ({ ...window, weekday }))),
   ]);
 
+const fingerprint = (rules: readonly WeeklyWindow[]) =>
+  mergeWindows(rules)
+    .map(({ weekday, startMin, endMin }) => [weekday, startMin, endMin])
+    .join();
+
+export const sameWeek = (a: readonly WeeklyWindow[], b: readonly WeeklyWindow[]) =>
+  fingerprint(a) === fingerprint(b);
+
 // The county's beaches see the sun within three minutes of each other.
 const MID_COAST: Place = { lat: 32.86, lng: -117.26 };
 
@@ -75,11 +83,16 @@ export function fitsASession(window: Hours, light: Hours): boolean {
   return Math.ceil(startMin / STEP_MIN) * STEP_MIN + SHORTEST_SESSION_MIN <= endMin;
 }
 
-/** Moves one end of a window. The other gives way, so that it never ends before it starts. */
+/** The times that one end of a window can move to. */
+export const edgeChoices = (window: Hours, edge: keyof Hours, steps: readonly number[]) =>
+  edge === "startMin"
+    ? [ALL_DAYLIGHT.startMin, ...steps]
+    : [...steps.filter((minute) => minute > window.startMin), ALL_DAYLIGHT.endMin];
+
+/** Moves one end of a window. A start past its end moves the end to sunset. */
 export function moveEdge(window: Hours, edge: keyof Hours, minute: number): Hours {
   const moved = { ...window, [edge]: minute };
-  if (moved.startMin < moved.endMin) return moved;
-  return edge === "startMin" ? { ...moved, endMin: DAY_MIN } : { ...moved, startMin: 0 };
+  return moved.startMin < moved.endMin ? moved : { ...moved, endMin: DAY_MIN };
 }
 
 /** A window to add after these, an hour after the last, if the daylight leaves room for one. */

@@ -45,6 +45,21 @@ test("the next opening books that start at that beach", async () => {
   });
 });
 
+test("a saved profile's opening is not offered, since it may have been taken", async () => {
+  queryClient.setQueryData(["vendors", "profile", "vera"], testProfile());
+  open({}, { "GET /vendors/:id": () => new Promise(() => undefined) });
+  await screen.findByRole("button", { name: "Photo 1 of 3" });
+  expect(screen.queryByText(/Tomorrow/)).toBeNull();
+  expect(screen.getByRole("button", { name: "Book" })).toBeEnabled();
+});
+
+test("the count of beaches opens their list", async () => {
+  open();
+  await screen.findByRole("button", { name: "Photo 1 of 3" });
+  await press("beach");
+  expect(screen.getByRole("tab", { name: "About" })).toBeSelected();
+});
+
 test("About lists what's included, the weekly hours and the notice", async () => {
   open({ noticeMin: 1440 });
   await press("About", "tab");

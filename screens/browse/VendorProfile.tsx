@@ -1,12 +1,16 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRef, useState } from "react";
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { EmptyState, ErrorState, Notice, Page, Skeleton } from "@/components/ui";
 import { About } from "@/components/vendor/profile/About";
 import { Actions } from "@/components/vendor/profile/Actions";
 import { Hero, HERO_HEIGHT } from "@/components/vendor/profile/Hero";
 import { OpeningStrip } from "@/components/vendor/profile/OpeningStrip";
 import { Portfolio, PortfolioSkeleton } from "@/components/vendor/profile/Portfolio";
-import { PROFILE_TABS, ProfileTabs } from "@/components/vendor/profile/ProfileTabs";
+import {
+  PROFILE_TABS,
+  type ProfileTab,
+  ProfileTabs,
+} from "@/components/vendor/profile/ProfileTabs";
 import { Reviews } from "@/components/vendor/profile/Reviews";
 import { Stats } from "@/components/vendor/profile/Stats";
 import { TopBar } from "@/components/vendor/profile/TopBar";
@@ -22,15 +26,32 @@ import { ApiError } from "@/utils/errors";
 
 // How far the page scrolls before the name on the cover goes under the bar.
 const NAME_HIDDEN_AT = HERO_HEIGHT - 170;
+// About how far down the page the tabs are.
+const TABS_AT = HERO_HEIGHT + 120;
 
 export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile">) {
   const { vendorId } = route.params;
   const me = useMe();
   const online = useOnline();
   const report = useReport();
-  const { data: profile, error, refetch } = useVendorProfile(vendorId);
+  const { data: profile, error, refetch, isFetchedAfterMount } = useVendorProfile(vendorId);
   const [tab, setTab] = useAddressedView(PROFILE_TABS, "Portfolio");
   const [overCover, setOverCover] = useState(true);
+  const { height } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
+
+  // On a short screen the tabs sit on the fold, where a change of tab would show nothing.
+  function openTab(chosen: ProfileTab) {
+    setTab(chosen);
+    const y = TABS_AT - height / 2;
+    if (y > scrolled.current) scroller.current?.scrollTo({ y });
+  }
+
+  function follow(y: number) {
+    scrolled.current = y;
+    setOverCover(y < NAME_HIDDEN_AT);
+  }
 
   const vendor = profile ?? cachedVendorCard(vendorId);
   const gone = error instanceof ApiError && error.status === 404;
@@ -71,13 +92,15 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
       <Page
         bleed
         onRefresh={refetch}
-        onScroll={({ nativeEvent }) => setOverCover(nativeEvent.contentOffset.y < NAME_HIDDEN_AT)}
+        scrollRef={scroller}
+        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
         footer={vendor && (surfer || own) && <Actions vendor={vendor} preview={own} />}
       >
         {vendor ? <Hero vendor={vendor} /> : <Skeleton height={HERO_HEIGHT} style={styles.cover} />}
-        {(profile || !error) && (
+        {!error && (
           <OpeningStrip
             profile={profile}
+            fresh={isFetchedAfterMount}
             onBook={
               surfer && online
                 ? (opening) => navigation.navigate("Book", { vendorId, ...opening })
@@ -85,8 +108,8 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
             }
           />
         )}
-        {vendor && <Stats vendor={vendor} />}
-        <ProfileTabs value={tab} onChange={setTab} />
+        {vendor && <Stats vendor={vendor} onOpen={openTab} />}
+        <ProfileTabs value={tab} onChange={openTab} />
         {!profile && (failure ?? <PortfolioSkeleton />)}
         {profile && tab === "Portfolio" && (
           <Portfolio items={profile.portfolio} reportable={reportable} />

@@ -10,12 +10,13 @@ test("a step names what is wrong, and is saved before the next one opens", async
   renderAsVendor(Onboarding, blankProfile);
   await press("Continue");
   expect(await screen.findByText("Choose what you offer.")).toBeOnTheScreen();
+  expect(screen.getByText("Service: Choose what you offer.")).toBeOnTheScreen();
   await press("Coach", "radio");
   await press("Continue");
 
   await type("Bio", "Too short");
   await press("Continue");
-  expect(await screen.findByRole("alert", { name: /31 more characters/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("alert", { name: /^Write at least 31 more/ })).toBeOnTheScreen();
   await type("Bio", "x".repeat(40));
   await press("Video review");
   await press("Continue");
@@ -51,6 +52,15 @@ test("it resumes at the first missing part, and the checklist leads back to a sk
   );
   await press("Continue");
   expect(await screen.findByText("You're live")).toBeOnTheScreen();
+});
+
+test("the step is in the address, so that a reload returns to it", async () => {
+  const { currentRoute } = renderAsVendor(Onboarding, blankProfile, { step: "availability" });
+  await press("Skip for now");
+  expect(currentRoute().params).toEqual({ step: "payouts" });
+  await press("Skip for now");
+  expect(currentRoute().params).toEqual({ step: "review" });
+  expect(screen.getByText("Almost there")).toBeOnTheScreen();
 });
 
 test("it starts from the server's profile, not from an older copy on the device", async () => {

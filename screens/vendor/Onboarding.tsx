@@ -35,24 +35,39 @@ function Review({ profile, onOpen }: ReviewProps) {
   );
   return (
     <Page footer={footer}>
-      <Text role="heading" aria-level={2} variant="title">
-        {profile.visible ? "You're live" : profile.complete ? "Profile complete" : "Almost there"}
-      </Text>
-      {profile.visible && <Text color="muted">Surfers can find you and book you now.</Text>}
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={2} variant="title">
+          {profile.visible ? "You're live" : profile.complete ? "Profile complete" : "Almost there"}
+        </Text>
+        {profile.visible && <Text color="muted">Surfers can find you and book you now.</Text>}
+      </View>
       <HiddenNotice linked={false} />
       <Checklist profile={profile} onOpen={onOpen} />
     </Page>
   );
 }
 
-function Steps({ profile, first }: { profile: OwnProfile; first?: ProfilePart }) {
-  const [part, setPart] = useState(first ?? profile.missing[0]);
-  const [reviewed, setReviewed] = useState(false);
+const REVIEW = "review";
+const STEPS = [...PROFILE_PARTS, REVIEW] as const;
+type Step = (typeof STEPS)[number];
 
-  if (!part) {
+interface StepsProps {
+  profile: OwnProfile;
+  /** The step that the address names, if any. */
+  addressed?: Step;
+  show: (step: Step) => void;
+}
+
+function Steps({ profile, addressed, show }: StepsProps) {
+  // Fixed on arrival, or finishing a part would move on before the vendor does.
+  const [firstMissing] = useState<Step>(profile.missing[0] ?? REVIEW);
+  const [reviewed, setReviewed] = useState(false);
+  const part = addressed ?? firstMissing;
+
+  if (part === REVIEW) {
     const reopen = (chosen: ProfilePart) => {
       setReviewed(true);
-      setPart(chosen);
+      show(chosen);
     };
     return <Review profile={profile} onOpen={reopen} />;
   }
@@ -74,17 +89,26 @@ function Steps({ profile, first }: { profile: OwnProfile; first?: ProfilePart })
       profile={profile}
       flow={{
         header,
-        onDone: () => setPart(reviewed ? undefined : PROFILE_PARTS[index + 1]),
-        steps: { onBack: previous && (() => setPart(previous)) },
+        onDone: () => show((!reviewed && PROFILE_PARTS[index + 1]) || REVIEW),
+        steps: { onBack: previous && (() => show(previous)) },
       }}
     />
   );
 }
 
 /** Opens at the first missing part, and ends on the checklist. Each step is saved on leaving it. */
-export function Onboarding({ route }: ScreenProps<"Onboarding">) {
-  const first = PROFILE_PARTS.find((part) => part === route.params?.step);
-  return <WithOwnProfile>{(profile) => <Steps profile={profile} first={first} />}</WithOwnProfile>;
+export function Onboarding({ navigation, route }: ScreenProps<"Onboarding">) {
+  return (
+    <WithOwnProfile>
+      {(profile) => (
+        <Steps
+          profile={profile}
+          addressed={STEPS.find((step) => step === route.params?.step)}
+          show={(step) => navigation.setParams({ step })}
+        />
+      )}
+    </WithOwnProfile>
+  );
 }
 
-const styles = StyleSheet.create({ progress: { gap: space.sm } });
+const styles = StyleSheet.create({ progress: { gap: space.sm }, titles: { gap: space.xs } });

@@ -32,10 +32,19 @@ test("a day takes several windows within daylight, and copies them to other days
 
 test("a shortcut asks before it replaces the vendor's own hours", async () => {
   renderAsVendor(Schedule);
-  await press("Sunrise to sunset", "radio");
+  await press("All day", "radio");
   expect(bodiesSentTo(HOURS)).toEqual([]);
   await press("Replace");
   await waitFor(() => expect(screen.getAllByLabelText(/day: Sunrise to sunset$/)).toHaveLength(7));
+});
+
+test("closing a day asks before it drops changed hours", async () => {
+  renderAsVendor(Schedule);
+  await press(/^Wednesday/);
+  await press("Add more hours");
+  await press("Close");
+  await press("Keep editing");
+  expect(screen.getByRole("button", { name: "From 1 PM" })).toBeOnTheScreen();
 });
 
 test("closing the last open day warns that it hides the profile", async () => {
@@ -57,6 +66,7 @@ test("a blackout over a booking shows the conflict, which opens the booking", as
   });
   await press("Days off", "tab");
   await press("Wednesday, June 9, has a booking", "checkbox");
+  expect(screen.getByText("What's booked on Wed, Jun 9 still stands.")).toBeOnTheScreen();
   await press(/Sam · on a day off/);
   expect(currentRoute()).toEqual({ name: "BookingDetail", params: { bookingId: "b1" } });
 });
@@ -72,7 +82,7 @@ test("a blackout that fails is taken back", async () => {
 
 test("notice and the gap are saved as they are chosen", async () => {
   renderAsVendor(Schedule);
-  await press("Requests", "tab");
+  await press("Rules", "tab");
   await press("1 day", "radio");
   await press("30 min", "radio");
   await waitFor(() =>

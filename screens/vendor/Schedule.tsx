@@ -1,15 +1,15 @@
-import { OfflineNotice, Page, Segments, Text } from "@/components/ui";
+import { OfflineNotice, Page, Section, Segments } from "@/components/ui";
 import { Blackouts } from "@/components/vendor/schedule/Blackouts";
 import { BookingRules } from "@/components/vendor/schedule/BookingRules";
 import { Conflicts } from "@/components/vendor/schedule/Conflicts";
-import { WeeklyHours } from "@/components/vendor/schedule/WeeklyHours";
+import { HOURS_HINT, WeeklyHours } from "@/components/vendor/schedule/WeeklyHours";
 import { WithOwnProfile } from "@/components/vendor/WithOwnProfile";
 import { useAddressedView } from "@/hooks/addressedView";
 
 const PANES = [
   { value: "hours", label: "Hours" },
   { value: "blackouts", label: "Days off" },
-  { value: "requests", label: "Requests" },
+  { value: "requests", label: "Rules" },
 ] as const;
 
 export function Schedule() {
@@ -26,10 +26,9 @@ export function Schedule() {
           {pane === "hours" && (
             <>
               <Conflicts conflicts={profile.conflicts} />
-              <WeeklyHours profile={profile} />
-              <Text variant="small" color="muted" align="center">
-                Hours are in San Diego time.
-              </Text>
+              <Section title="Weekly hours" hint={HOURS_HINT}>
+                <WeeklyHours profile={profile} />
+              </Section>
             </>
           )}
           {pane === "blackouts" && (

@@ -35,11 +35,11 @@ export function AboutForm({ profile, flow }: FormProps) {
       missing={profile.missing.includes("bio")}
       draft={{
         changed: bio.trim() !== profile.bio || included.trim() !== profile.included,
-        problems: [bioProblem, includedProblem],
+        problems: { Bio: bioProblem, "What's included": includedProblem },
         save: () => update.mutateAsync({ bio, included }),
       }}
     >
-      {(tried) => (
+      {({ tried }) => (
         <>
           <Field
             multiline

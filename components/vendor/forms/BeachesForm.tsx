@@ -8,6 +8,8 @@ import { useBeaches } from "@/hooks/beaches";
 import { useUpdateProfile } from "@/hooks/ownProfile";
 import { FormPage, type FormProps } from "./FormPage";
 
+const pointLabel = (beach: string) => `Where to meet at ${beach}`;
+
 export function BeachesForm({ profile, flow }: FormProps) {
   const update = useUpdateProfile({ inlineError: true });
   const { data: beaches, error, refetch } = useBeaches();
@@ -31,6 +33,11 @@ export function BeachesForm({ profile, flow }: FormProps) {
       meetingPoints: Object.fromEntries(beachIds.map((id) => [id, pointAt(id)])),
     });
 
+  const chosen = beaches?.filter(({ id }) => beachIds.includes(id)) ?? [];
+  const problems = {
+    Beaches: noneChosen,
+    ...Object.fromEntries(chosen.map(({ id, name }) => [pointLabel(name), pointProblem(id)])),
+  };
   const areas = [...new Set(beaches?.map((beach) => beach.area))];
 
   return (
@@ -39,9 +46,9 @@ export function BeachesForm({ profile, flow }: FormProps) {
       title="Where do you work?"
       hint="Choose every beach you'll travel to. They run north to south."
       missing={profile.missing.includes("beaches")}
-      draft={{ changed, problems: [noneChosen, ...beachIds.map(pointProblem)], save }}
+      draft={{ changed, problems, save }}
     >
-      {(tried) => (
+      {({ tried }) => (
         <>
           {tried && noneChosen && <FieldError message={noneChosen} />}
           {!beaches && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />)}
@@ -63,12 +70,12 @@ export function BeachesForm({ profile, flow }: FormProps) {
                     />
                   ))}
                 </ChipRow>
-                {here
-                  .filter(({ id }) => beachIds.includes(id))
+                {chosen
+                  .filter((beach) => beach.area === area)
                   .map(({ id, name }) => (
                     <View key={id} style={styles.point}>
                       <Field
-                        label={`Where to meet at ${name}`}
+                        label={pointLabel(name)}
                         hint="Optional. Only surfers who book you see it."
                         placeholder="By the main lifeguard tower"
                         value={pointAt(id)}

@@ -22,8 +22,8 @@ export interface FormProps {
 /** What has been typed or chosen, and is not yet on the server. */
 interface Draft {
   changed: boolean;
-  /** What stops it from being saved. */
-  problems: (string | undefined)[];
+  /** What stops it from being saved, by the name of its field. */
+  problems: Record<string, string | undefined>;
   save: () => Promise<unknown>;
 }
 
@@ -38,7 +38,7 @@ interface Props {
   /** Takes the place of the buttons for a while. */
   interlude?: ReactNode;
   /** `tried` turns true at the first attempt to save, when problems should start to show. */
-  children: ReactNode | ((tried: boolean) => ReactNode);
+  children: ReactNode | ((form: { tried: boolean; submit: () => void }) => ReactNode);
 }
 
 export function FormPage({ flow, title, hint, draft, missing, interlude, children }: Props) {
@@ -47,7 +47,10 @@ export function FormPage({ flow, title, hint, draft, missing, interlude, childre
   const [failure, setFailure] = useState<string>();
   const [exit, setExit] = useState<"onward" | "back">();
   const changed = draft?.changed ?? false;
-  const problem = draft?.problems.find(Boolean);
+  // The field may be scrolled out of sight, so its problem is also told beside the button.
+  const problem = Object.entries(draft?.problems ?? {})
+    .find(([, text]) => text)
+    ?.join(": ");
   const onBack = flow.steps?.onBack;
 
   // Leaving waits for a render, so that the guard has stood down by then.
@@ -78,7 +81,7 @@ export function FormPage({ flow, title, hint, draft, missing, interlude, childre
 
   const footer = (
     <>
-      {message && <Notice tone="error" message={failure ?? "Check what's marked above."} />}
+      {message && <Notice tone="error" message={message} />}
       <View style={styles.buttons}>
         {onBack && (
           <IconButton variant="inset" icon="arrow-left" label="Previous step" onPress={goBack} />
@@ -104,7 +107,7 @@ export function FormPage({ flow, title, hint, draft, missing, interlude, childre
         <Text color="muted">{hint}</Text>
       </View>
       <OfflineNotice to="save changes" />
-      {typeof children === "function" ? children(tried) : children}
+      {typeof children === "function" ? children({ tried, submit }) : children}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { Blackouts } from "@/components/vendor/schedule/Blackouts";
 import { Conflicts } from "@/components/vendor/schedule/Conflicts";
-import { WeeklyHours } from "@/components/vendor/schedule/WeeklyHours";
+import { HOURS_HINT, WeeklyHours } from "@/components/vendor/schedule/WeeklyHours";
 import { FormPage, type FormProps } from "./FormPage";
 
 export function HoursForm({ profile, flow }: FormProps) {
@@ -8,7 +8,7 @@ export function HoursForm({ profile, flow }: FormProps) {
     <FormPage
       flow={flow}
       title="When are you free?"
-      hint="Start from a shortcut, or tap a day. Times are San Diego's."
+      hint={HOURS_HINT}
       missing={profile.missing.includes("availability")}
     >
       <WeeklyHours profile={profile} />

@@ -51,6 +51,8 @@ export function ItemSheet({ item, isCover, onClose, onMove, onDelete }: Props) {
     <Sheet visible title={`Edit ${item.kind}`} onClose={() => close()} footer={footer}>
       <Picture media={item} size="display" contentFit="contain" style={styles.picture} />
       <Field
+        multiline
+        blurOnSubmit
         label="Caption"
         placeholder="Where and when was it?"
         value={caption}
@@ -59,6 +61,7 @@ export function ItemSheet({ item, isCover, onClose, onMove, onDelete }: Props) {
         error={problem}
         enterKeyHint="done"
         onSubmitEditing={() => close()}
+        style={styles.caption}
       />
       <RowGroup>
         {isCover ? (
@@ -86,4 +89,7 @@ export function ItemSheet({ item, isCover, onClose, onMove, onDelete }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ picture: { aspectRatio: 16 / 10, borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 16 / 9, borderRadius: radius.card },
+  caption: { minHeight: 72 },
+});

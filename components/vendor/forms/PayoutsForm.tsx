@@ -14,23 +14,6 @@ export function PayoutsForm({ profile, flow }: FormProps) {
       hint="Our payment processor sends your earnings to your account."
       missing={!payoutsEnabled}
     >
-      <RowGroup>
-        <Row
-          icon="shield"
-          title="Paid before you paddle out"
-          subtitle="The surfer's card is charged when you accept."
-        />
-        <Row
-          icon="calendar"
-          title="Yours 72 hours after"
-          subtitle="Your full rate is paid out three days after a completed session."
-        />
-        <Row
-          icon="lock"
-          title="Private"
-          subtitle="Your bank details go to the processor. Lineup never sees them."
-        />
-      </RowGroup>
       {payoutsEnabled && <Notice tone="success" message="Payouts are connected." />}
       {payoutsStarted && !payoutsEnabled && (
         <Notice
@@ -46,6 +29,23 @@ export function PayoutsForm({ profile, flow }: FormProps) {
         loading={connect.isPending}
         onPress={() => connect.mutate()}
       />
+      <RowGroup>
+        <Row
+          icon="shield"
+          title="Secured up front"
+          subtitle="The surfer's card is charged when you accept."
+        />
+        <Row
+          icon="calendar"
+          title="Paid in three days"
+          subtitle="Your full rate is paid out 72 hours after a completed session."
+        />
+        <Row
+          icon="lock"
+          title="Private"
+          subtitle="Your bank details go to the processor. Lineup never sees them."
+        />
+      </RowGroup>
     </FormPage>
   );
 }

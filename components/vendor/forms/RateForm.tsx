@@ -1,30 +1,11 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Card, Divider, Field, Text } from "@/components/ui";
-import { space } from "@/constants/theme";
+import { StyleSheet } from "react-native";
+import { AmountRow } from "@/components/booking/AmountRow";
+import { Card, Divider, Field } from "@/components/ui";
 import { font, textStyles } from "@/constants/type";
-import {
-  dollars,
-  FEE_PERCENT,
-  parseDollars,
-  quote,
-  rateProblem,
-  shortDollars,
-} from "@/domain/money";
+import { FEE_PERCENT, parseDollars, quote, rateProblem, shortDollars } from "@/domain/money";
 import { useUpdateProfile } from "@/hooks/ownProfile";
 import { FormPage, type FormProps } from "./FormPage";
-
-function Amount({ label, cents, strong }: { label: string; cents: number; strong?: boolean }) {
-  const variant = strong ? "bodyStrong" : "body";
-  return (
-    <View accessible style={styles.line}>
-      <Text variant={variant} color={strong ? "text" : "muted"} style={styles.label}>
-        {label}
-      </Text>
-      <Text variant={variant}>{dollars(cents)}</Text>
-    </View>
-  );
-}
 
 export function RateForm({ profile, flow }: FormProps) {
   const update = useUpdateProfile({ inlineError: true });
@@ -43,26 +24,28 @@ export function RateForm({ profile, flow }: FormProps) {
       missing={profile.missing.includes("rate")}
       draft={{
         changed: (typed.trim() === "" ? 0 : cents) !== saved,
-        problems: [problem],
+        problems: { Rate: problem },
         save: () => update.mutateAsync({ hourlyRateCents: cents }),
       }}
     >
-      {(tried) => (
+      {({ tried, submit }) => (
         <>
           <Field
             label="Hourly rate, in dollars"
             value={typed}
             onChangeText={setTyped}
             inputMode="decimal"
+            blurOnSubmit={false}
+            onSubmitEditing={submit}
             error={tried || cents ? problem : undefined}
             hint={saved > 0 ? "A new rate doesn't change existing bookings." : undefined}
             style={styles.rate}
           />
           <Card>
-            <Amount label="A surfer pays, for an hour" cents={hour.totalCents} />
-            <Amount label={`Service fee (${FEE_PERCENT}%)`} cents={hour.feeCents} />
+            <AmountRow label="An hour costs a surfer" cents={hour.totalCents} />
+            <AmountRow label={`Less the service fee (${FEE_PERCENT}%)`} cents={hour.feeCents} />
             <Divider />
-            <Amount strong label="You get" cents={hour.priceCents} />
+            <AmountRow strong label="You get" cents={hour.priceCents} />
           </Card>
         </>
       )}
@@ -72,6 +55,4 @@ export function RateForm({ profile, flow }: FormProps) {
 
 const styles = StyleSheet.create({
   rate: { minHeight: 64, fontFamily: font.bold, fontSize: textStyles.title.fontSize },
-  line: { flexDirection: "row", gap: space.sm },
-  label: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { typeIcons } from "@/components/browse/typeIcons";
 import { Field, FieldError, Icon, Tap, Text } from "@/components/ui";
+import { AvatarPicker } from "@/components/vendor/AvatarPicker";
 import { radius, space } from "@/constants/theme";
 import { MAX_LENGTH } from "@/domain/limits";
 import { TYPE_LABELS, VENDOR_TYPES, type VendorType } from "@/domain/people";
@@ -9,7 +10,6 @@ import { textProblem } from "@/domain/text";
 import { useUpdateProfile } from "@/hooks/ownProfile";
 import { useMe, useUpdateMe } from "@/hooks/session";
 import { makeStyles } from "@/hooks/theme";
-import { AvatarPicker } from "@/components/vendor/AvatarPicker";
 import { FormPage, type FormProps } from "./FormPage";
 
 const PITCHES: Record<VendorType, string> = {
@@ -43,21 +43,12 @@ export function ServiceForm({ profile, flow }: FormProps) {
       hint="Surfers book people they can picture meeting on the sand."
       draft={{
         changed: renamed || type !== profile.type,
-        problems: [nameProblem, typeProblem],
+        problems: { Service: typeProblem, "Display name": nameProblem },
         save,
       }}
     >
-      {(tried) => (
+      {({ tried, submit }) => (
         <>
-          <AvatarPicker />
-          <Field
-            label="Display name"
-            value={name}
-            onChangeText={setName}
-            error={tried ? nameProblem : undefined}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
           <View style={styles.group}>
             <Text variant="captionStrong">What do you offer?</Text>
             {tried && typeProblem && <FieldError message={typeProblem} />}
@@ -82,6 +73,17 @@ export function ServiceForm({ profile, flow }: FormProps) {
               ))}
             </View>
           </View>
+          <AvatarPicker />
+          <Field
+            label="Display name"
+            value={name}
+            onChangeText={setName}
+            error={tried ? nameProblem : undefined}
+            autoComplete="name"
+            autoCapitalize="words"
+            blurOnSubmit={false}
+            onSubmitEditing={submit}
+          />
         </>
       )}
     </FormPage>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Card, Icon, type IconName, Section, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
-import { dayOn } from "@/domain/time";
+import { FREE_CANCEL_BEFORE } from "@/domain/lifecycle/deadlines";
+import { dayOn, HOUR } from "@/domain/time";
 import type { VendorProfile } from "@/domain/wire/vendors";
 import { useToday } from "@/hooks/clock";
 import { hoursOn, spanLabel, WEEK, windowLabel } from "@/utils/hours";
@@ -82,7 +83,7 @@ export function About({ profile }: { profile: VendorProfile }) {
         )}
         <Line
           icon="rotate-ccw"
-          text="Cancel 24 hours or more ahead for a full refund, or later for half."
+          text={`Cancel ${FREE_CANCEL_BEFORE / HOUR} hours or more ahead for a full refund, or later for half.`}
         />
       </Section>
     </View>

@@ -17,6 +17,11 @@ export const HERO_HEIGHT = 340;
 /** What is known of a vendor: their card from the grid at first, then their whole profile. */
 export type KnownVendor = Pick<VendorProfile, keyof VendorCard> & Partial<VendorProfile>;
 
+function nameSize({ length }: string, compact: boolean) {
+  if (length > 36) return "bodyStrong";
+  return compact || length > 20 ? "heading" : "title";
+}
+
 /** The cover, with the vendor along its foot so that the middle of their picture stays clear. */
 export function Hero({ vendor, compact = false }: { vendor: KnownVendor; compact?: boolean }) {
   const styles = useStyles();
@@ -55,9 +60,9 @@ export function Hero({ vendor, compact = false }: { vendor: KnownVendor; compact
           <Text
             role="heading"
             aria-level={compact ? 2 : 1}
-            variant={compact || displayName.length > 24 ? "heading" : "title"}
+            variant={nameSize(displayName, compact)}
             color="onPhoto"
-            numberOfLines={2}
+            numberOfLines={4}
           >
             {displayName}
           </Text>

@@ -7,6 +7,7 @@ import type { VendorProfile } from "@/domain/wire/vendors";
 import { timeLabel, whenLabel } from "@/domain/wording";
 import { useServerNow } from "@/hooks/clock";
 import { makeStyles } from "@/hooks/theme";
+import { onSanDiegoTime } from "@/utils/zone";
 
 type Opening = NonNullable<VendorProfile["nextOpening"]>;
 
@@ -19,16 +20,18 @@ function soonLabel(startAt: string, now: number) {
 
 interface Props {
   profile?: VendorProfile;
+  /** The profile is the server's reply, and not a saved copy whose opening may since be taken. */
+  fresh: boolean;
   /** Absent for anyone who can't book now. */
   onBook?: (opening: Opening) => void;
 }
 
-export function OpeningStrip({ profile, onBook }: Props) {
+export function OpeningStrip({ profile, fresh, onBook }: Props) {
   const styles = useStyles();
   const now = useServerNow(30_000);
   if (profile?.unbookable) return null;
-  const opening = profile?.nextOpening;
-  // A profile that was saved on the device may name a start that has since passed.
+  const opening = fresh ? profile?.nextOpening : undefined;
+  // The start passes while the screen stays open.
   const ahead = opening && Date.parse(opening.startAt) > now ? opening : undefined;
   const beach = profile?.beaches.find(({ id }) => id === ahead?.beachId);
   const when = ahead
@@ -46,6 +49,12 @@ export function OpeningStrip({ profile, onBook }: Props) {
         </Text>
         <Text variant="bodyStrong" color="onGold">
           {when}
+          {ahead && !onSanDiegoTime(now) && (
+            <Text variant="small" color="onGold">
+              {" "}
+              San Diego time
+            </Text>
+          )}
         </Text>
       </View>
     </>

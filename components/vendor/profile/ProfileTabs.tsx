@@ -8,7 +8,7 @@ const TABS = [
   { name: "About", icon: "info" },
   { name: "Reviews", icon: "star" },
 ] as const;
-type ProfileTab = (typeof TABS)[number]["name"];
+export type ProfileTab = (typeof TABS)[number]["name"];
 export const PROFILE_TABS = TABS.map(({ name }) => name);
 
 interface Props {

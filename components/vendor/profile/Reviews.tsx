@@ -77,7 +77,7 @@ function ReviewCard({ review }: { review: Review }) {
         <Avatar name={authorName} url={review.authorAvatarUrl} size={40} />
         <View style={styles.grow}>
           <Text variant="captionStrong">{authorName}</Text>
-          <View style={styles.row}>
+          <View style={styles.byline}>
             <Stars value={review.stars} size={13} />
             <Text variant="small" color="muted">
               {monthLabel(review.createdAt)}
@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
   breakdown: { flexDirection: "row", alignItems: "center", gap: space.xl, padding: space.sm },
   average: { alignItems: "center", gap: 2 },
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  byline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
   grow: { flex: 1, gap: 2 },
   stars: { minWidth: 10 },
   count: { minWidth: 20 },

@@ -7,6 +7,7 @@ import { dayLabel } from "@/domain/wording";
 import { useToday } from "@/hooks/clock";
 import { useOnline } from "@/hooks/connection";
 import { useSetBlackout } from "@/hooks/ownProfile";
+import { toast } from "@/stores/toast";
 
 /** A calendar on which a tap takes a date off, or opens it again. */
 export function Blackouts({ profile }: { profile: OwnProfile }) {
@@ -27,6 +28,10 @@ export function Blackouts({ profile }: { profile: OwnProfile }) {
     const settle = () => setSaving((changes) => changes.filter((each) => each !== change));
     setSaving((changes) => [...changes, change]);
     setBlackout.mutateAsync(change).then(settle, settle);
+    // The list of conflicts is under the calendar, out of sight on a small phone.
+    if (change.off && profile.bookedDates.includes(date)) {
+      toast(`What's booked on ${dayLabel(date)} still stands.`, "info");
+    }
   }
 
   return (

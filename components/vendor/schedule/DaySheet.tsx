@@ -5,6 +5,7 @@ import { space } from "@/constants/theme";
 import type { OwnProfile } from "@/domain/wire/vendors";
 import { useToday } from "@/hooks/clock";
 import { useSaveHours } from "@/hooks/ownProfile";
+import { confirmDiscard } from "@/hooks/unsaved";
 import { errorMessage } from "@/utils/errors";
 import {
   ALL_DAYLIGHT,
@@ -13,6 +14,7 @@ import {
   type Hours,
   hoursOn,
   nextWindow,
+  sameWeek,
   WEEK,
   type Weekday,
   withHours,
@@ -62,6 +64,10 @@ export function DaySheet({ profile, day, onClose }: Props) {
       copies.includes(weekday) ? copies.filter((each) => each !== weekday) : [...copies, weekday],
     );
 
+  async function leave() {
+    if (sameWeek(rules, profile.rules) || (await confirmDiscard())) onClose();
+  }
+
   const footer = (
     <>
       {save.error && <Notice tone="error" message={errorMessage(save.error)} />}
@@ -78,7 +84,7 @@ export function DaySheet({ profile, day, onClose }: Props) {
   );
 
   return (
-    <Sheet visible title={`${day.name}s`} onClose={onClose} footer={footer}>
+    <Sheet visible title={`${day.name}s`} onClose={leave} footer={footer}>
       <Segments options={MODES} value={mode} onChange={setMode} />
       <View style={styles.group}>
         <DayBar windows={windows} light={light} />

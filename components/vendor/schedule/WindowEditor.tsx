@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Chip, ChipRow, FieldError, Icon, IconButton, Tap, Text } from "@/components/ui";
 import { radius, size, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
-import { ALL_DAYLIGHT, fitsASession, type Hours, minuteLabel, moveEdge } from "@/utils/hours";
+import { edgeChoices, fitsASession, type Hours, minuteLabel, moveEdge } from "@/utils/hours";
 
 const EDGES = [
   { edge: "startMin", label: "From" },
@@ -22,8 +22,6 @@ interface Props {
 export function WindowEditor({ window, light, steps, onChange, onRemove }: Props) {
   const styles = useStyles();
   const [open, setOpen] = useState<(typeof EDGES)[number]>();
-  const times =
-    open?.edge === "startMin" ? [ALL_DAYLIGHT.startMin, ...steps] : [...steps, ALL_DAYLIGHT.endMin];
 
   return (
     <View style={styles.editor}>
@@ -49,8 +47,9 @@ export function WindowEditor({ window, light, steps, onChange, onRemove }: Props
       </View>
       {open && (
         <ChipRow wrap label={open.label}>
-          {times.map((minute) => (
+          {edgeChoices(window, open.edge, steps).map((minute) => (
             <Chip
+              fitted
               key={minute}
               label={minuteLabel(minute)}
               selected={minute === window[open.edge]}
@@ -86,5 +85,6 @@ const useStyles = makeStyles((palette) => ({
   },
   open: { borderColor: palette.goldText },
   grow: { flex: 1 },
-  chip: { width: "31.5%" },
+  // Three to a row on the narrowest phone, and the last row keeps to the columns.
+  chip: { flexBasis: "30%", maxWidth: "32%" },
 }));
