@@ -1,8 +1,18 @@
 import { totalOf } from "@/domain/money";
-import type { Action, BookingState, MoneyMove, Occasion } from "./state";
+import {
+  type Action,
+  type BookingState,
+  type MoneyMove,
+  type Occasion,
+  type Status,
+  STATUSES,
+} from "./state";
 import { type BookingEvent, type Transition, TRANSITIONS } from "./table";
 
 const rows = Object.entries(TRANSITIONS) as [BookingEvent, Transition][];
+const rowsFrom = Object.fromEntries(
+  STATUSES.map((status) => [status, rows.filter(([, { from }]) => from.includes(status))]),
+) as Record<Status, typeof rows>;
 
 export function after<Booking extends BookingState>(
   booking: Booking,
@@ -17,8 +27,8 @@ export function after<Booking extends BookingState>(
 
 export function nextTimer(booking: BookingState): { event: BookingEvent; at: number } | undefined {
   let next: { event: BookingEvent; at: number } | undefined;
-  for (const [event, { from, dueAt }] of rows) {
-    const at = dueAt && from.includes(booking.status) ? dueAt(booking) : null;
+  for (const [event, { dueAt }] of rowsFrom[booking.status]) {
+    const at = dueAt ? dueAt(booking) : null;
     if (at !== null && (!next || at < next.at)) next = { event, at };
   }
   return next;
@@ -33,16 +43,16 @@ function caughtUp(booking: BookingState, now: number): BookingState {
 
 function permitted(booking: BookingState, occasion: Occasion) {
   const current = caughtUp(booking, occasion.now);
-  return rows.filter(
-    ([, { from, by, when }]) =>
-      from.includes(current.status) &&
-      by?.some((role) => role === occasion.actor) &&
-      (when?.(current, occasion) ?? true),
+  return rowsFrom[current.status].filter(
+    ([, { by, when }]) =>
+      by?.some((role) => role === occasion.actor) && (when?.(current, occasion) ?? true),
   );
 }
 
 export const actionsFor = (booking: BookingState, occasion: Occasion): Action[] =>
-  permitted(booking, occasion).flatMap(([, { action }]) => action ?? []);
+  permitted(booking, occasion)
+    .map(([, { action }]) => action)
+    .filter((action) => action !== undefined);
 
 /** What an action would do now, or undefined if it is not allowed. */
 export const eventFor = (booking: BookingState, action: Action, occasion: Occasion) =>

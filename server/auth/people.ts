@@ -17,11 +17,14 @@ export const named = (displayName: string) => ({
 
 export type PersonRow = Pick<UserRow, "id" | "displayName" | "avatarMediaId">;
 
+export const avatarUrlOf = ({ avatarMediaId }: Pick<UserRow, "avatarMediaId">) =>
+  avatarMediaId && publicThumbUrl(avatarMediaId);
+
 /** All that other users see of a person. */
-export const toPerson = ({ id, displayName, avatarMediaId }: PersonRow): Person => ({
-  id,
-  displayName,
-  avatarUrl: avatarMediaId && publicThumbUrl(avatarMediaId),
+export const toPerson = (person: PersonRow): Person => ({
+  id: person.id,
+  displayName: person.displayName,
+  avatarUrl: avatarUrlOf(person),
 });
 
 export const toUser = (user: UserRow): User => ({

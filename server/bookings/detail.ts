@@ -1,5 +1,6 @@
 import { eq, sql } from "drizzle-orm";
 import { refundOnCancel } from "@/domain/lifecycle/machine";
+import type { TimelineEntry } from "@/domain/lifecycle/timeline";
 import { iso } from "@/domain/time";
 import type { BookingDetail } from "@/domain/wire/bookings";
 import type { Caller } from "@/server/auth/tokens";
@@ -12,11 +13,17 @@ import { signedView } from "@/server/media/links";
 import { vendorAtFault } from "./lock";
 import { roleIn, selectBookings, type ShownBooking, toBooking } from "./view";
 
-type Further = Pick<BookingDetail, "meetingPoint" | "seriesRequestedCount" | "review"> & {
+type Further = Pick<
+  BookingDetail,
+  "meetingPoint" | "reason" | "seriesRequestedCount" | "review"
+> & {
+  timeline: TimelineEntry[];
   vendorAtFault: boolean;
 };
 
 const further = {
+  reason: bookings.reason,
+  timeline: bookings.timeline,
   vendorAtFault,
   meetingPoint: sql`(select meeting_points ->> bookings.beach_id::text from vendors where vendors.id = bookings.vendor_id)`,
   seriesRequestedCount: sql`(select count(*)::int from bookings lesson
@@ -57,10 +64,10 @@ export async function bookingDetail(
   return {
     ...toBooking(row, caller, now),
     meetingPoint: row.meetingPoint || null,
-    reason: booking.reason,
+    reason: row.reason,
     refundOnCancelCents: refundOnCancel(booking, { actor, now, vendorAtFault: row.vendorAtFault }),
     seriesRequestedCount: row.seriesRequestedCount,
-    timeline: booking.timeline
+    timeline: row.timeline
       .filter(({ event }) => actor !== "surfer" || event !== "payout_done")
       .map(({ event, at, by }) => ({ event, at: iso(at), by })),
     review: row.review,

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns } from "drizzle-orm";
 import { alias, type SelectedFields } from "drizzle-orm/pg-core";
 import { nextDeadline, openProposal } from "@/domain/lifecycle/deadlines";
 import { actionsFor } from "@/domain/lifecycle/machine";
@@ -7,7 +7,7 @@ import { totalOf } from "@/domain/money";
 import type { Role, SkillLevel } from "@/domain/people";
 import { iso, isoOrNull } from "@/domain/time";
 import type { Booking } from "@/domain/wire/bookings";
-import { type PersonRow, toPerson } from "@/server/auth/people";
+import { avatarUrlOf, type PersonRow } from "@/server/auth/people";
 import type { Caller } from "@/server/auth/tokens";
 import type { Db } from "@/server/db/database";
 import { beaches } from "@/server/db/schema/beaches";
@@ -28,23 +28,25 @@ export function roleIn(
 const surfer = alias(users, "surfer");
 const vendor = alias(users, "vendor");
 
+// No list shows these, and a timeline costs more to read than any other column.
+const { timeline, reason, dueAt, ...listedColumns } = getTableColumns(bookings);
+
 export interface ShownBooking {
-  booking: BookingRow;
-  surfer: PersonRow & { skillLevel: SkillLevel | null };
-  vendor: PersonRow;
+  booking: Pick<BookingRow, keyof typeof listedColumns>;
+  surfer: Omit<PersonRow, "id"> & { skillLevel: SkillLevel | null };
+  vendor: Omit<PersonRow, "id">;
   beachName: string;
   processing: boolean;
 }
 
 const shownColumns = {
-  booking: bookings,
+  booking: listedColumns,
   surfer: {
-    id: surfer.id,
     displayName: surfer.displayName,
     avatarMediaId: surfer.avatarMediaId,
     skillLevel: surfer.skillLevel,
   },
-  vendor: { id: vendor.id, displayName: vendor.displayName, avatarMediaId: vendor.avatarMediaId },
+  vendor: { displayName: vendor.displayName, avatarMediaId: vendor.avatarMediaId },
   beachName: beaches.name,
   processing: isUndecided(bookings.id),
 };
@@ -70,8 +72,18 @@ export function toBooking(shown: ShownBooking, caller: Caller, now: number): Boo
     surferId: booking.surferId,
     vendorId: booking.vendorId,
     beachId: booking.beachId,
-    surfer: { ...toPerson(shown.surfer), skillLevel: shown.surfer.skillLevel },
-    vendor: { ...toPerson(shown.vendor), type: booking.vendorType },
+    surfer: {
+      id: booking.surferId,
+      displayName: shown.surfer.displayName,
+      avatarUrl: avatarUrlOf(shown.surfer),
+      skillLevel: shown.surfer.skillLevel,
+    },
+    vendor: {
+      id: booking.vendorId,
+      displayName: shown.vendor.displayName,
+      avatarUrl: avatarUrlOf(shown.vendor),
+      type: booking.vendorType,
+    },
     beachName: shown.beachName,
     startAt: iso(booking.startAt),
     endAt: iso(booking.endAt),
