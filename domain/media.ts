@@ -11,6 +11,11 @@ export const mediaLimits = {
 
 export const mediaLimitsHint = `Photos can be up to ${mediaLimits.photoBytes / MIB} MB, and videos up to ${mediaLimits.videoBytes / MIB} MB and ${mediaLimits.videoSeconds / 60} minutes.`;
 
+/** How much of the disk one person's recent uploads may take. */
+export const uploadAllowance = { bytes: 10 * 1024 * MIB, days: 30 } as const;
+
+export const uploadAllowanceUsed = `You can upload ${uploadAllowance.bytes / 1024 / MIB} GB of photos and videos in ${uploadAllowance.days} days, apart from those delivered to clients. Try again in a few days.`;
+
 /** Why a file is turned away, in words for the person who sent it. */
 export const mediaRefusals = {
   empty_file: "That file is empty.",

@@ -7,7 +7,7 @@ import type { Db } from "@/server/db/database";
 import { media, type MediaRow } from "@/server/db/schema/media";
 import type { DueWork } from "@/server/jobs/runner";
 import { describeError } from "@/server/log";
-import { itemFolder, removePath, withScratch } from "./folders";
+import { bytesIn, itemFolder, removePath, withScratch } from "./folders";
 import { fileNames } from "./layout";
 import { CONVERSION_TIMEOUT_MS, convertToH264 } from "./processing";
 
@@ -45,7 +45,7 @@ async function advance(ctx: Context, video: MediaRow, signal: AbortSignal) {
   const source = path.join(folder, fileNames.unconverted);
   if (!video.unconverted) {
     await removePath(source);
-    return { convertAt: null };
+    return { convertAt: null, bytes: await bytesIn(folder) };
   }
   if (video.convertAttempts > MAX_ATTEMPTS) {
     log.error({ mediaId: video.id }, "gave up converting a video; it is served as it came");
@@ -58,7 +58,7 @@ async function advance(ctx: Context, video: MediaRow, signal: AbortSignal) {
       await rename(converted, path.join(folder, fileNames.video));
     });
     // The source stays for an hour more, for anyone who is watching it.
-    return { unconverted: false, convertAt: clock.now() + HOUR };
+    return { unconverted: false, convertAt: clock.now() + HOUR, bytes: await bytesIn(folder) };
   } catch (error) {
     if (signal.aborted) return { convertAt: AT_ONCE, convertAttempts: video.convertAttempts - 1 };
     const cause = error instanceof Error ? error.cause : undefined;

@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, rm, stat } from "node:fs/promises";
 import path from "node:path";
 
 /** Items are spread over 256 folders, so that none grows too large to list. */
@@ -10,6 +10,12 @@ export const scratchRoot = (dataDir: string) => path.resolve(dataDir, "media", "
 
 export const removePath = (target: string) =>
   rm(target, { recursive: true, force: true, maxRetries: 3 });
+
+export async function bytesIn(folder: string) {
+  const names = await readdir(folder);
+  const files = await Promise.all(names.map((name) => stat(path.join(folder, name))));
+  return files.reduce((bytes, { size }) => bytes + size, 0);
+}
 
 /** Lends an empty folder, and removes it however the work ends. */
 export async function withScratch<Result>(

@@ -1,6 +1,7 @@
 import type { MediaRefusal } from "@/domain/media";
-import type { Handlers } from "@/server/http/handler";
+import type { Call, Handlers } from "@/server/http/handler";
 import { Refusal } from "@/server/http/refusals";
+import { inUploadTurn, requireAllowance } from "./allowance";
 import { withScratch } from "./folders";
 import { importFile } from "./importFile";
 import { signedView } from "./links";
@@ -19,22 +20,22 @@ const statuses: Record<MediaRefusal, number> = {
   video_too_long: 413,
 };
 
+async function store({ ctx, caller, req, res }: Call<"POST /media">) {
+  await requireAllowance(ctx.db, caller.id, ctx.clock.now());
+  return withScratch(ctx.settings.dataDir, async (scratch) =>
+    importFile(ctx, caller.id, await receiveFile(req, res, scratch)),
+  );
+}
+
 export const mediaHandlers: Handlers = {
-  async "POST /media"({ ctx, caller, req, res }) {
-    const { db, clock, settings, log } = ctx;
-    const { dataDir } = settings;
+  async "POST /media"(call) {
+    const { ctx, caller } = call;
     await ctx.limit("uploads", caller.id);
     try {
-      return await withScratch(dataDir, async (scratch) => {
-        const file = await receiveFile(req, res, scratch);
-        return signedView(
-          ctx,
-          await importFile({ db, dataDir, now: clock.now() }, caller.id, file),
-        );
-      });
+      return signedView(ctx, await inUploadTurn(caller.id, () => store(call)));
     } catch (error) {
       if (!(error instanceof MediaRefused)) throw error;
-      log.info({ refusal: error.refusal, cause: error.cause }, "an upload was refused");
+      ctx.log.info({ refusal: error.refusal, cause: error.cause }, "an upload was refused");
       throw new Refusal(statuses[error.refusal], error.refusal, error.message);
     }
   },
