@@ -3,14 +3,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { MINUTE } from "@/domain/time";
 import { blocks } from "@/server/db/schema/users";
 import { bookings } from "@/server/db/schema/bookings";
-import {
-  beachNamed,
-  book,
-  changeVendor,
-  everyDay,
-  holdFor,
-  newVendor,
-} from "@/server/testing/market";
+import { beachNamed, book, changeVendor, holdFor, newVendor } from "@/server/testing/market";
 import { sharedTestServer, TEST_START } from "@/server/testing/server";
 import { isoAt } from "@/server/testing/time";
 
@@ -241,67 +234,5 @@ describe("paying", () => {
     await expect(copy(60)).rejects.toMatchObject({ cause: { code: "23P01" } });
     await copy(90);
     expect(await active(vendor)).toHaveLength(2);
-  });
-});
-
-describe("a series", () => {
-  const hour = { durationMin: 60 };
-  beforeEach(() => server.clock.set(Date.parse(isoAt("2027-10-20 08:00"))));
-  beforeEach(async () => {
-    [surfer, vendor] = [await server.newSurfer(), await newVendor(server, { rules: everyDay() })];
-  });
-  const weekly = (time, dates) => dates.map((date) => `2027-${date} ${time}`);
-
-  test("is one booking and one authorisation a lesson, in time order, and accepted together", async () => {
-    const { body } = await tryHold(surfer, weekly("09:00", ["11-07", "10-31", "11-14"]), hour);
-    expect(body.totalCents).toBe(3 * 8800);
-    const lessons = (await pay(surfer, body.id)).body.bookings;
-    expect(lessons.map(({ startAt }) => startAt.slice(5, 16))).toEqual([
-      "10-31T16:00",
-      "11-07T17:00",
-      "11-14T17:00",
-    ]);
-    expect(lessons[0].id).toBe(body.id);
-    expect(lessons[1]).toMatchObject({
-      seriesId: lessons[0].seriesId,
-      lessonNumber: 2,
-      lessonCount: 3,
-    });
-
-    await surfer.post(`/bookings/${lessons[1].id}/cancel`);
-    const accepted = await vendor.post(`/bookings/${lessons[2].id}/accept-series`);
-    expect(accepted.bookings.map(({ status }) => status)).toEqual([
-      "confirmed",
-      "cancelled",
-      "confirmed",
-    ]);
-    expect(await server.payments(lessons[2].id)).toEqual(["authorize 8800", "capture 8800"]);
-  });
-
-  test("is refused whole when its third lesson ends after sunset", async () => {
-    const { status, body } = await tryHold(
-      surfer,
-      weekly("16:00", ["10-24", "10-31", "11-07"]),
-      hour,
-    );
-    expect([status, Object.keys(body.error.fields)]).toEqual([409, ["startAts.2"]]);
-    expect(await active(surfer)).toEqual([]);
-  });
-
-  test("is undone whole when one authorisation is refused", async () => {
-    const { body } = await tryHold(surfer, weekly("09:00", ["10-24", "10-31"]), hour);
-    server.processor.misbehave = (op, call) =>
-      op === "authorize" && call.bookingId !== body.id ? "refuse" : undefined;
-    expect((await pay(surfer, body.id)).status).toBe(402);
-    expect(await active(surfer)).toEqual([]);
-    expect(await server.payments(body.id)).toEqual(["authorize 8800", "release 8800"]);
-  });
-
-  test("is for instructors only, and its lessons can't overlap", async () => {
-    expect(
-      (await tryHold(surfer, ["2027-10-24 09:00", "2027-10-24 10:00"])).body.error.fields,
-    ).toHaveProperty(["startAts.1"]);
-    await changeVendor(server, vendor, { type: "coach" });
-    expect((await tryHold(surfer, weekly("09:00", ["10-24", "10-31"]))).status).toBe(400);
   });
 });

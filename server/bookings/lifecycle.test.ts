@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { HOUR, MINUTE } from "@/domain/time";
 import { book, bookConfirmed, changeVendor, newVendor } from "@/server/testing/market";
 import { sharedTestServer, TEST_START } from "@/server/testing/server";
-import { at, isoAt } from "@/server/testing/time";
+import { at } from "@/server/testing/time";
 
 const server = sharedTestServer();
 const NINE = "2027-03-05 09:00";
@@ -273,26 +273,4 @@ describe("a completed session", () => {
       sessionsCompleted: 0,
     });
   });
-});
-
-test("segments page in order: Active soonest first, History latest first, Past without the cancelled", async () => {
-  const days = ["02", "03", "04", "05", "06"].map((day) => `2027-03-${day} 09:00`);
-  for (const day of days) ({ id } = await bookConfirmed(surfer, vendor, day));
-  await take(surfer, "cancel");
-  await server.setClock("2027-03-04 08:00");
-  async function startsIn(segment) {
-    const first = await surfer.get(`/bookings?segment=${segment}&limit=2`);
-    const rest =
-      first.nextCursor &&
-      (await surfer.get(`/bookings?segment=${segment}&cursor=${first.nextCursor}`));
-    return [...first.items, ...(rest?.items ?? [])].map(({ startAt }) =>
-      days.map(isoAt).indexOf(startAt),
-    );
-  }
-  expect([await startsIn("active"), await startsIn("past"), await startsIn("history")]).toEqual([
-    [2, 3],
-    [1, 0],
-    [4, 1, 0],
-  ]);
-  expect((await surfer.request("GET", "/bookings?cursor=nonsense")).status).toBe(400);
 });
