@@ -17,10 +17,11 @@ test("Acceptance check 11: a rejected vendor sees the reason and stays hidden", 
   await admin.getByText("Lucia Ferrari").click();
   await expect(admin).toHaveURL(new RegExp(`/vendor/${applicant.id}`));
   await expect(admin.getByText("Portfolio").first()).toBeVisible();
-  await admin.goBack();
   await button(admin, "Reject Lucia Ferrari").click();
   await admin.getByLabel("Reason").fill("Please add proof of insurance.");
   await button(admin, "Reject").click();
+  await expect(admin.getByText("Rejected", { exact: true })).toBeVisible();
+  await admin.goBack();
   await expect(admin.getByText("No applications waiting")).toBeVisible();
 
   await expect(vendor.getByText("Please add proof of insurance.")).toBeVisible();

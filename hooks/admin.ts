@@ -1,11 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
 import type { Decision } from "@/domain/approval";
-import type { Approval } from "@/domain/people";
 import { MINUTE } from "@/domain/time";
 import type { RouteInput } from "@/domain/wire";
-import type { StuckPayment } from "@/domain/wire/admin";
+import type {
+  AdminAction,
+  Applicant,
+  ManagedBeach,
+  Report,
+  StuckPayment,
+} from "@/domain/wire/admin";
+import type { Booking } from "@/domain/wire/bookings";
+import type { Page } from "@/domain/wire/common";
 import { api } from "@/services/api";
-import { usePagedQuery, useWrite } from "./query";
+import { type PagedQuery, usePagedQuery, useWrite } from "./query";
 
 export const useQueueCounts = () =>
   useQuery({
@@ -15,46 +22,53 @@ export const useQueueCounts = () =>
     refetchInterval: MINUTE,
   }).data;
 
-export const useApplicants = (filter: { approval?: Approval; q?: string }) =>
-  usePagedQuery({
-    queryKey: ["admin", "vendors", filter],
-    fetchPage: (cursor) => api("GET /admin/vendors", { query: { ...filter, cursor } }),
+/** What each of the console's lists holds. */
+export interface AdminItems {
+  Pending: Applicant;
+  Disputes: Booking;
+  Reports: Report;
+  Payments: StuckPayment;
+  Vendors: Applicant;
+  Bookings: Booking;
+  Beaches: ManagedBeach;
+  Record: AdminAction;
+}
+export type AdminList = keyof AdminItems;
+
+type FetchPage<Item> = (cursor: string | undefined, q: string) => Promise<Page<Item>>;
+
+const LISTS: { [List in AdminList]: FetchPage<AdminItems[List]> } = {
+  Pending: (cursor) => api("GET /admin/vendors", { query: { approval: "pending", cursor } }),
+  Disputes: (cursor) => api("GET /admin/disputes", { query: { cursor } }),
+  Reports: (cursor) => api("GET /admin/reports", { query: { cursor } }),
+  Payments: (cursor) => api("GET /admin/payments", { query: { cursor } }),
+  Vendors: (cursor, q) => api("GET /admin/vendors", { query: { q, cursor } }),
+  Bookings: (cursor, q) => api("GET /admin/bookings", { query: { q, cursor } }),
+  Beaches: () => api("GET /admin/beaches"),
+  Record: (cursor) => api("GET /admin/actions", { query: { cursor } }),
+};
+
+export function useAdminList<List extends AdminList>(
+  name: List,
+  q: string,
+): PagedQuery<AdminItems[List]> {
+  const list = usePagedQuery({
+    queryKey: ["admin", "list", name, q],
+    fetchPage: async (cursor) => ({ ...(await LISTS[name](cursor, q)), name }),
     keepPrevious: true,
   });
+  // An earlier search's items may stand in while a new one loads, but another list's may not.
+  const foreign = list.firstPage && list.firstPage.name !== name;
+  return foreign ? { ...list, items: [], loading: true } : list;
+}
 
-export const useFoundBookings = (q: string) =>
-  usePagedQuery({
-    queryKey: ["admin", "bookings", q],
-    fetchPage: (cursor) => api("GET /admin/bookings", { query: { q, cursor } }),
-    keepPrevious: true,
-  });
-
-export const useDisputes = () =>
-  usePagedQuery({
-    queryKey: ["admin", "disputes"],
-    fetchPage: (cursor) => api("GET /admin/disputes", { query: { cursor } }),
-  });
-
-export const useOpenReports = () =>
-  usePagedQuery({
-    queryKey: ["admin", "reports"],
-    fetchPage: (cursor) => api("GET /admin/reports", { query: { cursor } }),
-  });
-
-export const useStuckPayments = () =>
-  usePagedQuery({
-    queryKey: ["admin", "payments"],
-    fetchPage: (cursor) => api("GET /admin/payments", { query: { cursor } }),
-  });
-
-export const useManagedBeaches = () =>
-  usePagedQuery({ queryKey: ["admin", "beaches"], fetchPage: () => api("GET /admin/beaches") });
-
-export const useAdminRecord = () =>
-  usePagedQuery({
-    queryKey: ["admin", "actions"],
-    fetchPage: (cursor) => api("GET /admin/actions", { query: { cursor } }),
-  });
+/** A vendor's standing. Only an admin may ask. */
+export const useApplicant = (id: string, enabled: boolean) =>
+  useQuery({
+    queryKey: ["admin", "vendor", id],
+    queryFn: () => api("GET /admin/vendors", { query: { q: id } }),
+    enabled,
+  }).data?.items.find((vendor) => vendor.id === id);
 
 /** The dialog or form that starts one of these shows its failure. */
 const useAdminWrite = <Input, Output>(write: (input: Input) => Promise<Output>) =>

@@ -1,66 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { Avatar, Badge, type BadgeTone, Text } from "@/components/ui";
-import { type Decision, decisionsFor } from "@/domain/approval";
+import { Avatar, Text } from "@/components/ui";
+import { SECTIONS } from "@/components/vendor/sections";
 import { shortDollars } from "@/domain/money";
 import { TYPE_LABELS } from "@/domain/people";
 import type { Applicant } from "@/domain/wire/admin";
-import { dayLabel } from "@/domain/wording";
-import { useDecideVendor } from "@/hooks/admin";
-import { type Action, Actions } from "./Actions";
+import { Decisions, Standing } from "./Decisions";
 import { Entry } from "./Entry";
 
-const DECISION_WORDS: Record<Decision, Omit<Action, "question" | "run">> = {
-  accept: {
-    label: "Accept",
-    variant: "primary",
-    effect: "Surfers can find and book them once their profile is complete.",
-    done: "Vendor accepted",
-  },
-  reject: {
-    label: "Reject",
-    variant: "destructive",
-    effect: "They see your reason, and can edit their profile and apply again.",
-    reasonRequired: true,
-    done: "Application rejected",
-  },
-  suspend: {
-    label: "Suspend",
-    variant: "destructive",
-    effect:
-      "They are hidden from surfers and see your reason. Open requests are declined and released. Confirmed bookings and earned payouts stand.",
-    done: "Vendor suspended",
-  },
-  reinstate: {
-    label: "Reinstate",
-    variant: "primary",
-    effect: "Surfers can find and book them again, if their profile is complete.",
-    done: "Vendor reinstated",
-  },
-};
-
-function standing({ approval, visible, appliedAt }: Applicant): { label: string; tone: BadgeTone } {
-  if (approval === "pending")
-    return { label: `Pending since ${dayLabel(appliedAt)}`, tone: "gold" };
-  if (approval === "rejected") return { label: "Rejected", tone: "neutral" };
-  if (approval === "suspended") return { label: "Suspended", tone: "error" };
-  return visible
-    ? { label: "Visible to surfers", tone: "success" }
-    : { label: "Accepted, but hidden", tone: "neutral" };
-}
-
-export function ApplicantEntry({ vendor }: { vendor: Applicant }) {
+export function ApplicantEntry({ item: vendor }: { item: Applicant }) {
   const navigation = useNavigation();
-  const decide = useDecideVendor(vendor.id);
   const { displayName, type, hourlyRateCents, missing, rejectReason } = vendor;
   const facts = [
     type && TYPE_LABELS[type],
     hourlyRateCents > 0 && `${shortDollars(hourlyRateCents)}/h`,
   ];
-  const actions = decisionsFor(vendor.approval).map((decision) => ({
-    ...DECISION_WORDS[decision],
-    question: `${DECISION_WORDS[decision].label} ${displayName}?`,
-    run: (reason: string) => decide([decision, reason]),
-  }));
 
   return (
     <Entry
@@ -69,14 +22,14 @@ export function ApplicantEntry({ vendor }: { vendor: Applicant }) {
       leading={<Avatar name={displayName} url={vendor.avatarUrl} />}
       onPress={() => navigation.navigate("VendorProfile", { vendorId: vendor.id })}
     >
-      <Badge {...standing(vendor)} />
+      <Standing vendor={vendor} />
       {rejectReason ? <Text variant="caption">Reason: {rejectReason}</Text> : null}
       {missing.length > 0 && (
         <Text variant="caption" color="muted">
-          Still missing: {missing.join(", ")}
+          Still missing: {missing.map((part) => SECTIONS[part].lack).join(", ")}
         </Text>
       )}
-      <Actions actions={actions} about={displayName} />
+      <Decisions vendor={vendor} />
     </Entry>
   );
 }

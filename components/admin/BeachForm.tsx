@@ -5,7 +5,7 @@ import { MAX_LENGTH } from "@/domain/limits";
 import { textProblem } from "@/domain/text";
 import type { ManagedBeach } from "@/domain/wire/admin";
 import { useSaveBeach } from "@/hooks/admin";
-import { confirm } from "@/stores/dialog";
+import { confirmDiscard } from "@/hooks/unsaved";
 import { toast } from "@/stores/toast";
 import { errorMessage } from "@/utils/errors";
 
@@ -43,24 +43,27 @@ export function BeachForm({ beach, onClose, children }: Props) {
   const field = (name: keyof typeof draft) => ({
     value: draft[name],
     error: tried ? problems[name] : undefined,
+    blurOnSubmit: false,
+    onSubmitEditing: submit,
     onChangeText: (text: string) => setDraft({ ...draft, [name]: text }),
   });
 
   function submit() {
     setTried(true);
-    if (Object.values(problems).some(Boolean)) return;
-    save.mutate(body, {
-      onSuccess: () => {
+    if (save.isPending || Object.values(problems).some(Boolean)) return;
+    // Not `onSuccess`: a moved beach can take its row, and this form, off the screen first.
+    save.mutateAsync(body).then(
+      () => {
         onClose();
         toast(beach ? "Beach saved" : "Beach added");
       },
-    });
+      () => undefined,
+    );
   }
 
   async function leave() {
     const untouched = JSON.stringify(draft) === JSON.stringify(saved);
-    const question = { title: "Discard your changes?", confirmLabel: "Discard", destructive: true };
-    if (untouched || (await confirm({ ...question, cancelLabel: "Keep editing" }))) onClose();
+    if (untouched || (await confirmDiscard())) onClose();
   }
 
   return (

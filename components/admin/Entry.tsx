@@ -1,15 +1,9 @@
-import type { ReactNode } from "react";
-import { Children } from "react";
+import { Children, type ComponentProps, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card, Row } from "@/components/ui";
 import { space } from "@/constants/theme";
 
-/** What each part of the console is given: the switcher, to put above its list. */
-export interface PartProps {
-  switcher: ReactNode;
-}
-
-type Props = Parameters<typeof Row>[0] & { children?: ReactNode };
+type Props = ComponentProps<typeof Row> & { children?: ReactNode };
 
 /** One item of a queue: a row that names it, over its details and buttons. */
 export function Entry({ children, ...row }: Props) {

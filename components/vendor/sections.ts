@@ -11,6 +11,8 @@ interface Section {
   icon: IconName;
   /** What the checklist asks for while the part is missing. */
   task: string;
+  /** The part, in the admin's list of what is missing. */
+  lack: string;
   /** What the part holds, once it is done. */
   summary: (profile: OwnProfile) => string;
 }
@@ -21,24 +23,28 @@ export const SECTIONS: Record<ProfilePart, Section> = {
     title: "Name and service",
     icon: "user",
     task: "Choose what you offer",
+    lack: "service",
     summary: ({ displayName, type }) => `${displayName}${type ? ` · ${TYPE_LABELS[type]}` : ""}`,
   },
   bio: {
     title: "About you",
     icon: "align-left",
     task: `Write a bio of ${MIN_BIO_LENGTH} characters or more`,
+    lack: "bio",
     summary: ({ included }) => (included ? "Bio and what's included" : "Bio"),
   },
   rate: {
     title: "Rate",
     icon: "dollar-sign",
     task: "Set your hourly rate",
+    lack: "rate",
     summary: ({ hourlyRateCents }) => `${shortDollars(hourlyRateCents)} an hour`,
   },
   beaches: {
     title: "Beaches",
     icon: "map-pin",
     task: "Choose at least one beach",
+    lack: "beaches",
     summary: ({ beaches: [first, ...more] }) =>
       `${first?.name}${more.length > 0 ? ` and ${more.length} more` : ""}`,
   },
@@ -46,12 +52,14 @@ export const SECTIONS: Record<ProfilePart, Section> = {
     title: "Portfolio",
     icon: "image",
     task: `Add at least ${MIN_PORTFOLIO_ITEMS} photos or videos`,
+    lack: "portfolio",
     summary: ({ portfolio }) => counted(portfolio.length, "item"),
   },
   availability: {
     title: "Weekly hours",
     icon: "clock",
     task: "Open some hours for booking",
+    lack: "hours",
     summary: ({ rules }) =>
       `${counted(new Set(rules.map((rule) => rule.weekday)).size, "day")} a week`,
   },
@@ -59,6 +67,7 @@ export const SECTIONS: Record<ProfilePart, Section> = {
     title: "Payouts",
     icon: "credit-card",
     task: "Connect a payout account",
+    lack: "payouts",
     summary: () => "Connected",
   },
 };

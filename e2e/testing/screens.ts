@@ -83,6 +83,7 @@ async function instructorScreens(vendor) {
 
 async function adminScreens(admin) {
   const [dispute] = (await admin.get("/admin/disputes")).items;
+  const [applicant] = (await admin.get("/admin/vendors?approval=pending")).items;
   const part = (name, shows) => [name, "/console", shows, press("radio", name)];
   async function addBeach(page) {
     await press("radio", "Beaches")(page);
@@ -91,6 +92,7 @@ async function adminScreens(admin) {
   return [
     part("Pending", /Lucia/),
     ["Reject", "/console", /Reason/, sheet(tap(/^Reject/))],
+    ["Applicant", `/vendor/${applicant.id}`, /Pending since/],
     part("Disputes", /Refund/),
     part("Reports", /Finn/),
     part("Payments", /No stuck payments/),

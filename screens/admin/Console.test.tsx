@@ -1,5 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import type { Applicant, ManagedBeach, Report, StuckPayment } from "@/domain/wire/admin";
+import type {
+  AdminAction,
+  Applicant,
+  ManagedBeach,
+  Report,
+  StuckPayment,
+} from "@/domain/wire/admin";
+import type { Booking } from "@/domain/wire/bookings";
+import type { Page } from "@/domain/wire/common";
 import { testBooking } from "@/testing/bookings";
 import { fakeApi, page, type Replies } from "@/testing/fakeApi";
 import { press, pressInDialog } from "@/testing/press";
@@ -19,7 +27,7 @@ const lucia: Applicant = {
   rejectReason: null,
   appliedAt: at,
   complete: false,
-  missing: ["portfolio", "payouts"],
+  missing: ["availability", "payouts"],
   visible: false,
 };
 
@@ -39,7 +47,7 @@ const type = async (label: string | RegExp, text: string) =>
 
 test("an applicant shows what is missing, and opens their profile", async () => {
   const { currentRoute } = open();
-  await screen.findByText("Still missing: portfolio, payouts");
+  await screen.findByText("Still missing: hours, payouts");
   await screen.findByRole("radio", { name: "Disputes (2)" });
 
   fireEvent.press(screen.getByText("Lucia Ferrari"));
@@ -79,6 +87,38 @@ test("search finds a suspended vendor, who can only be reinstated", async () => 
   await screen.findByRole("button", { name: "Reinstate Lucia Ferrari" });
   expect(screen.getByText("Reason: Unsafe")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^(Suspend|Accept|Reject) Lucia/ })).toBeNull();
+});
+
+test("a part shows none of the last part's items while it loads, and keeps the search", async () => {
+  let answer = (_: Page<Booking>) => {};
+  open({ "GET /admin/bookings": () => new Promise((resolve) => (answer = resolve)) });
+  await choose("Vendors");
+  await type("Search by name or email", "luc");
+  await waitFor(() => expect(fakeApi.callsTo("GET /admin/vendors").at(-1)?.query.q).toBe("luc"));
+  await screen.findByText("Lucia Ferrari");
+
+  await choose("Bookings");
+  expect(screen.queryByText("Lucia Ferrari")).toBeNull();
+  answer(page([]));
+  await screen.findByText("Nothing matches");
+  expect(fakeApi.callsTo("GET /admin/bookings")).toMatchObject([{ query: { q: "luc" } }]);
+});
+
+test("an entry of the record opens its booking", async () => {
+  const refund: AdminAction = {
+    id: "entry",
+    action: "booking_refunded",
+    admin: person("me", "Ada"),
+    subject: lucia,
+    refId: "booking",
+    detail: "$132.00",
+    reason: null,
+    createdAt: at,
+  };
+  const { currentRoute } = open({ "GET /admin/actions": page([refund]) });
+  await choose("Record");
+  await press(/Refunded a dispute/);
+  expect(currentRoute()).toEqual({ name: "BookingDetail", params: { bookingId: "booking" } });
 });
 
 test("a dispute shows its reason, and a refund states the amount first", async () => {

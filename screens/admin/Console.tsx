@@ -1,50 +1,75 @@
-import { AdminRecord } from "@/components/admin/AdminRecord";
-import { Beaches } from "@/components/admin/Beaches";
-import { BookingSearch, Disputes } from "@/components/admin/BookingLists";
-import { Reports } from "@/components/admin/Reports";
-import { StuckPayments } from "@/components/admin/StuckPayments";
-import { PendingVendors, VendorSearch } from "@/components/admin/VendorLists";
-import { Chip, ChipRow, OfflineNotice } from "@/components/ui";
+import { type ReactNode, useState } from "react";
+import { PARTS } from "@/components/admin/parts";
+import { ZoneNote } from "@/components/booking/ZoneNote";
+import { Chip, ChipRow, OfflineNotice, PagedList, SearchField } from "@/components/ui";
+import { MAX_LENGTH } from "@/domain/limits";
+import { MINUTE } from "@/domain/time";
 import { useAddressedView } from "@/hooks/addressedView";
-import { useQueueCounts } from "@/hooks/admin";
+import { type AdminList, useAdminList, useQueueCounts } from "@/hooks/admin";
+import { useServerNow } from "@/hooks/clock";
+import { useDebounced } from "@/hooks/debounce";
 
-const PARTS = [
-  { label: "Pending", List: PendingVendors, queue: "vendors" },
-  { label: "Disputes", List: Disputes, queue: "disputes" },
-  { label: "Reports", List: Reports, queue: "reports" },
-  { label: "Payments", List: StuckPayments, queue: "payments" },
-  { label: "Vendors", List: VendorSearch },
-  { label: "Bookings", List: BookingSearch },
-  { label: "Beaches", List: Beaches },
-  { label: "Record", List: AdminRecord },
-] as const;
+const NAMES = Object.keys(PARTS) as AdminList[];
+
+const NO_MATCH = {
+  icon: "search",
+  title: "Nothing matches",
+  message: "Try part of a name or an email.",
+} as const;
+
+/** One list serves every part, so that the chips above it keep the keyboard's focus. */
+function PartList<Name extends AdminList>({ name, chips }: { name: Name; chips: ReactNode }) {
+  const { Entry, Tool, empty, search } = PARTS[name];
+  const now = useServerNow(MINUTE);
+  // Kept across parts: who was found under Vendors is then found under Bookings.
+  const [typed, setTyped] = useState("");
+  const settled = useDebounced(typed.trim());
+  const q = search ? settled : "";
+
+  return (
+    <PagedList
+      list={useAdminList(name, q)}
+      renderItem={(item) => <Entry key={item.id} item={item} />}
+      empty={q ? NO_MATCH : empty}
+      header={
+        <>
+          {chips}
+          <OfflineNotice to="act on anything here" />
+          <ZoneNote at={now} />
+          {search && (
+            <SearchField
+              label={search}
+              value={typed}
+              onChangeText={setTyped}
+              maxLength={MAX_LENGTH.search}
+            />
+          )}
+          {Tool && <Tool />}
+        </>
+      }
+    />
+  );
+}
 
 export function Console() {
   const counts = useQueueCounts();
-  const [view, setView] = useAddressedView(
-    PARTS.map(({ label }) => label),
-    "Pending",
+  const [shown, show] = useAddressedView(NAMES, "Pending");
+  const chips = (
+    <ChipRow wrap label="Part of the console">
+      {NAMES.map((name) => {
+        const { queue } = PARTS[name];
+        const waiting = queue && counts?.[queue];
+        return (
+          <Chip
+            fitted
+            key={name}
+            label={waiting ? `${name} (${waiting})` : name}
+            selected={name === shown}
+            onPress={() => show(name)}
+          />
+        );
+      })}
+    </ChipRow>
   );
-  const shown = PARTS.find(({ label }) => label === view) ?? PARTS[0];
-
-  const switcher = (
-    <>
-      <ChipRow wrap label="Part of the console">
-        {PARTS.map((part) => {
-          const waiting = "queue" in part && counts?.[part.queue];
-          return (
-            <Chip
-              fitted
-              key={part.label}
-              label={waiting ? `${part.label} (${waiting})` : part.label}
-              selected={part === shown}
-              onPress={() => setView(part.label)}
-            />
-          );
-        })}
-      </ChipRow>
-      <OfflineNotice to="act on anything here" />
-    </>
-  );
-  return <shown.List switcher={switcher} />;
+  return <PartList name={shown} chips={chips} />;
 }

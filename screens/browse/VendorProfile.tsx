@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { type ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Decisions, Standing } from "@/components/admin/Decisions";
 import { EmptyState, ErrorState, Notice, Page, Skeleton } from "@/components/ui";
 import { About } from "@/components/vendor/profile/About";
 import { Actions } from "@/components/vendor/profile/Actions";
@@ -16,6 +17,7 @@ import { Stats } from "@/components/vendor/profile/Stats";
 import { TopBar } from "@/components/vendor/profile/TopBar";
 import { space } from "@/constants/theme";
 import { useAddressedView } from "@/hooks/addressedView";
+import { useApplicant } from "@/hooks/admin";
 import { useOnline } from "@/hooks/connection";
 import { useReport } from "@/hooks/reports";
 import { useMe } from "@/hooks/session";
@@ -35,6 +37,7 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
   const online = useOnline();
   const report = useReport();
   const { data: profile, error, refetch, isFetchedAfterMount } = useVendorProfile(vendorId);
+  const applicant = useApplicant(vendorId, me.role === "admin");
   const [tab, setTab] = useAddressedView(PROFILE_TABS, "Portfolio");
   const [overCover, setOverCover] = useState(true);
   const { height } = useWindowDimensions();
@@ -80,6 +83,14 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
   const surfer = me.role === "surfer";
   const own = me.id === vendorId;
   const reportable = !own && me.role !== "admin";
+  const footer = applicant ? (
+    <>
+      <Standing vendor={applicant} />
+      <Decisions vendor={applicant} />
+    </>
+  ) : (
+    vendor && (surfer || own) && <Actions vendor={vendor} preview={own} />
+  );
 
   return (
     <View style={styles.screen}>
@@ -94,7 +105,7 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
         onRefresh={refetch}
         scrollRef={scroller}
         onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
-        footer={vendor && (surfer || own) && <Actions vendor={vendor} preview={own} />}
+        footer={footer}
       >
         {vendor ? <Hero vendor={vendor} /> : <Skeleton height={HERO_HEIGHT} style={styles.cover} />}
         {!error && (

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { Notice, PagedList, Text } from "@/components/ui";
+import { Notice, Text } from "@/components/ui";
 import type { MoneyMove } from "@/domain/lifecycle/state";
 import { dollars } from "@/domain/money";
 import type { StuckPayment } from "@/domain/wire/admin";
 import { whenLabel } from "@/domain/wording";
-import { useRetryPayment, useStuckPayments } from "@/hooks/admin";
+import { useRetryPayment } from "@/hooks/admin";
 import { toast } from "@/stores/toast";
 import { Actions } from "./Actions";
-import { Entry, type PartProps } from "./Entry";
+import { Entry } from "./Entry";
 
 const MOVE_LABELS: Record<MoneyMove, string> = {
   authorize: "Authorization",
@@ -17,7 +17,7 @@ const MOVE_LABELS: Record<MoneyMove, string> = {
   payout: "Payout",
 };
 
-function PaymentEntry({ payment }: { payment: StuckPayment }) {
+export function PaymentEntry({ item: payment }: { item: StuckPayment }) {
   const navigation = useNavigation();
   const retry = useRetryPayment(payment);
   const { bookingId, surfer, vendor } = payment;
@@ -56,20 +56,5 @@ function PaymentEntry({ payment }: { payment: StuckPayment }) {
         ]}
       />
     </Entry>
-  );
-}
-
-export function StuckPayments({ switcher }: PartProps) {
-  return (
-    <PagedList
-      list={useStuckPayments()}
-      header={switcher}
-      renderItem={(payment) => <PaymentEntry payment={payment} />}
-      empty={{
-        icon: "credit-card",
-        title: "No stuck payments",
-        message: "Whatever the processor refuses or leaves unanswered appears here.",
-      }}
-    />
   );
 }

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { Button, PagedList } from "@/components/ui";
+import { Button } from "@/components/ui";
 import type { ManagedBeach } from "@/domain/wire/admin";
 import { counted } from "@/domain/wording";
-import { useManagedBeaches, useRetireBeach } from "@/hooks/admin";
+import { useRetireBeach } from "@/hooks/admin";
 import { type Action, Actions } from "./Actions";
 import { BeachForm } from "./BeachForm";
-import { Entry, type PartProps } from "./Entry";
+import { Entry } from "./Entry";
 
 function Retirement({ beach, onDone }: { beach: ManagedBeach; onDone: () => void }) {
   const change = useRetireBeach(beach.id);
@@ -28,36 +28,32 @@ function Retirement({ beach, onDone }: { beach: ManagedBeach; onDone: () => void
   return <Actions actions={[action]} about={beach.name} />;
 }
 
-export function Beaches({ switcher }: PartProps) {
-  const [form, setForm] = useState<{ beach?: ManagedBeach } | null>(null);
-  const close = () => setForm(null);
+export function BeachEntry({ item: beach }: { item: ManagedBeach }) {
+  const [editing, setEditing] = useState(false);
+  const close = () => setEditing(false);
   return (
     <>
-      <PagedList
-        list={useManagedBeaches()}
-        gap={8}
-        header={
-          <>
-            {switcher}
-            <Button label="Add a beach" icon="plus" needsNetwork onPress={() => setForm({})} />
-          </>
-        }
-        renderItem={(beach) => (
-          <Entry
-            icon="map-pin"
-            title={beach.name}
-            subtitle={beach.area}
-            value={beach.retired ? "Retired" : counted(beach.vendorCount, "vendor")}
-            onPress={() => setForm({ beach })}
-          />
-        )}
-        empty={{ icon: "map-pin", title: "No beaches", message: "Add one for vendors to choose." }}
+      <Entry
+        title={beach.name}
+        subtitle={`${beach.area} · ${counted(beach.vendorCount, "vendor")}`}
+        value={beach.retired ? "Retired" : undefined}
+        onPress={() => setEditing(true)}
       />
-      {form && (
-        <BeachForm beach={form.beach} onClose={close}>
-          {form.beach && <Retirement beach={form.beach} onDone={close} />}
+      {editing && (
+        <BeachForm beach={beach} onClose={close}>
+          <Retirement beach={beach} onDone={close} />
         </BeachForm>
       )}
+    </>
+  );
+}
+
+export function AddBeach() {
+  const [adding, setAdding] = useState(false);
+  return (
+    <>
+      <Button label="Add a beach" icon="plus" needsNetwork onPress={() => setAdding(true)} />
+      {adding && <BeachForm onClose={() => setAdding(false)} />}
     </>
   );
 }

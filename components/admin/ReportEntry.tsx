@@ -3,15 +3,15 @@ import { useState } from "react";
 import { View } from "react-native";
 import { MediaGrid } from "@/components/media/MediaGrid";
 import { MediaViewer } from "@/components/media/MediaViewer";
-import { Avatar, Notice, PagedList, Text } from "@/components/ui";
+import { Avatar, Notice, Text } from "@/components/ui";
 import { radius, space } from "@/constants/theme";
 import { REPORT_LABELS, type ReportKind } from "@/domain/moderation";
 import type { Report } from "@/domain/wire/admin";
 import { whenLabel } from "@/domain/wording";
-import { useCloseReport, useOpenReports } from "@/hooks/admin";
+import { useCloseReport } from "@/hooks/admin";
 import { makeStyles } from "@/hooks/theme";
 import { Actions } from "./Actions";
-import { Entry, type PartProps } from "./Entry";
+import { Entry } from "./Entry";
 
 const WHAT_GOES: Record<ReportKind, string> = {
   profile:
@@ -23,7 +23,7 @@ const WHAT_GOES: Record<ReportKind, string> = {
   user: "Their name, their picture and all that they sent the reporter are erased.",
 };
 
-function ReportEntry({ report }: { report: Report }) {
+export function ReportEntry({ item: report }: { item: Report }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const close = useCloseReport(report.id);
@@ -79,21 +79,6 @@ function ReportEntry({ report }: { report: Report }) {
       />
       <MediaViewer items={media} openAt={openAt} onClose={() => setOpenAt(null)} />
     </Entry>
-  );
-}
-
-export function Reports({ switcher }: PartProps) {
-  return (
-    <PagedList
-      list={useOpenReports()}
-      header={switcher}
-      renderItem={(report) => <ReportEntry report={report} />}
-      empty={{
-        icon: "flag",
-        title: "No open reports",
-        message: "Profiles, pictures, reviews and messages that people report appear here.",
-      }}
-    />
   );
 }
 
