@@ -41,6 +41,7 @@ export function checkSeries(
   function problemWith(startAt: number, index: number): string | undefined {
     const date = dateOf(startAt);
     const day = days.find((row) => row.date === date);
+    if (days[0] && date < days[0].date) return "Already past";
     if (!day) return `More than ${DAYS_AHEAD} days ahead`;
     if (startAt < day.sunriseAt) return "Starts before sunrise";
     if (startAt + durationMin * MINUTE > day.sunsetAt) return "Ends after sunset";

@@ -174,6 +174,11 @@ describe("a series", () => {
     ]);
   });
 
+  test("tells a lesson on a date that has passed from one too far ahead", () => {
+    const yesterday = at(`${addDays(days[0].date, -1)} 09:00`);
+    expect(checkSeries([yesterday], days, terms)[0].problem).toBe("Already past");
+  });
+
   test("offers lessons past the 60 days times that can all be taken together", () => {
     const checks = checkSeries(proposeSeries(at("2027-12-18 09:00"), 3, "weekly"), days, terms);
     expect(checks[2].problem).toBe("More than 60 days ahead");
