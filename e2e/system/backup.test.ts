@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { pathWithPostgres } from "@/scripts/lib/postgres.mjs";
@@ -27,6 +27,7 @@ async function expectToRestore(folder, { tokens, history }) {
   await server.setClock("2027-03-08 08:00");
   expect(await server.payments(idOf("requested"))).toEqual(["authorize 13200", "capture 13200"]);
   expect((await server.payments(idOf("completed"))).at(-1)).toBe("payout 12000");
+  return server;
 }
 
 test("a backup of a running server restores its database and media elsewhere", async () => {
@@ -35,9 +36,11 @@ test("a backup of a running server restores its database and media elsewhere", a
   const tokens = await makeHistory(server);
   const history = await readHistory(server, tokens);
   const folder = join(await tempFolder(), "backup");
+  writeFileSync(join(storage.DATA_DIR, "terms.html"), "<p>Our own terms</p>");
 
   expect(await lineup(["backup", folder], storage)).toMatchObject({ code: 0 });
-  await expectToRestore(folder, { tokens, history });
+  const restored = await expectToRestore(folder, { tokens, history });
+  expect(await restored.anonymous.get("/legal/terms")).toBe("<p>Our own terms</p>");
 
   expect(await lineup(["backup", folder], storage)).toEqual(refusal("is not empty"));
   expect(await lineup(["restore", folder], storage)).toEqual(refusal("is not empty"));

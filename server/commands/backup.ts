@@ -5,6 +5,7 @@ import { join, resolve, sep } from "node:path";
 import { promisify } from "node:util";
 import pg from "pg";
 import { scratchRoot } from "@/server/media/folders";
+import { LEGAL_FILES } from "@/server/privacy/legal";
 import { readStorageSettings } from "@/server/settings";
 
 const DUMP = "database.dump";
@@ -37,15 +38,22 @@ async function copyMedia(from: string, to: string, except?: string) {
       if (source === except) continue;
       if (entry.isDirectory()) await copyMedia(source, target);
       else if ((await sizeOf(source)) !== (await sizeOf(target))) {
-        await copyFile(source, target).catch(unlessVanished);
+        await copyFile(source, target).catch(unlessMissing);
       }
     }
   } catch (error) {
-    unlessVanished(error);
+    unlessMissing(error);
   }
 }
 
-function unlessVanished(error: unknown) {
+async function copyLegalPages(from: string, to: string) {
+  await mkdir(to, { recursive: true });
+  for (const name of LEGAL_FILES) {
+    await copyFile(join(from, name), join(to, name)).catch(unlessMissing);
+  }
+}
+
+function unlessMissing(error: unknown) {
   if ((error as NodeJS.ErrnoException).code !== "ENOENT") throw error;
 }
 
@@ -65,6 +73,7 @@ export async function backup(path: string) {
   await copy();
   await postgresTool("pg_dump", databaseUrl, ["--format=custom", `--file=${unfinished}`]);
   await copy();
+  await copyLegalPages(dataDir, folder);
   await rename(unfinished, join(folder, DUMP));
   console.log(`Backed up to ${folder}`);
 }
@@ -89,6 +98,7 @@ export async function restore(path: string) {
   }
   // Media goes first and the database in one transaction, so a failed restore can be run again.
   await copyMedia(resolve(path, "media"), join(dataDir, "media"));
+  await copyLegalPages(resolve(path), dataDir);
   await postgresTool("pg_restore", databaseUrl, ["--single-transaction", dump]);
   console.log(`Restored ${path}`);
 }

@@ -29,10 +29,15 @@ const PAGES = {
   },
 };
 
+const fileOf = (name: string) => `${name}.html`;
+
+/** The files in DATA_DIR that can replace our pages. */
+export const LEGAL_FILES = Object.keys(PAGES).map(fileOf);
+
 /** The operator's own page, read afresh each time, or else ours. */
 async function legalPage({ settings }: Context, name: keyof typeof PAGES) {
   try {
-    return await readFile(join(settings.dataDir, `${name}.html`), "utf8");
+    return await readFile(join(settings.dataDir, fileOf(name)), "utf8");
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== "ENOENT") throw error;
     const { title, paragraphs } = PAGES[name];
