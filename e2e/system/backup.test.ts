@@ -21,6 +21,9 @@ async function expectToRestore(folder, { tokens, history }) {
   const server = await demoOn(storage, isoAt(HISTORY_ENDS));
   expect(await readHistory(server, tokens)).toEqual(history);
   expect(await beachNamed(server.as(tokens.surfer))).toMatchObject({ vendorCount: 1 });
+  const { id: vendorId } = await server.as(tokens.vendor).get("/me");
+  const { starCounts } = await server.as(tokens.surfer).get(`/vendors/${vendorId}/reviews`);
+  expect(starCounts).toEqual([0, 0, 0, 0, 1]);
 
   const idOf = (status) => history.bookings.find((booking) => booking.status === status).id;
   await server.as(tokens.vendor).post(`/bookings/${idOf("requested")}/accept`);

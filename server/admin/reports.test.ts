@@ -40,7 +40,10 @@ test("a removed review leaves the vendor's rating as if it had never been given"
 
   await remove(first);
   expect(await surfer.get(`/vendors/${vendor.id}`)).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
-  expect((await surfer.get(`/vendors/${vendor.id}/reviews`)).items).toMatchObject([{ stars: 4 }]);
+  expect(await surfer.get(`/vendors/${vendor.id}/reviews`)).toMatchObject({
+    items: [{ stars: 4 }],
+    starCounts: [0, 0, 0, 1, 0],
+  });
   expect(await inQueue(second)).toBeUndefined();
   expect((await admin.request("POST", `/admin/reports/${second}/remove`)).status).toBe(409);
   const again = await troll.request("POST", `/bookings/${bad.id}/review`, { stars: 1 });

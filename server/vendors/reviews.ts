@@ -3,6 +3,7 @@ import { iso } from "@/domain/time";
 import { toPerson } from "@/server/auth/people";
 import { transact } from "@/server/context";
 import { prepared } from "@/server/db/database";
+import { pageLimit } from "@/server/db/planning";
 import { reviews } from "@/server/db/schema/bookings";
 import { users } from "@/server/db/schema/users";
 import { vendors } from "@/server/db/schema/vendors";
@@ -15,11 +16,7 @@ const { placeholder } = sql;
 
 const breakdown = prepared((db) =>
   db
-    .select({
-      counts: sql<Record<number, number>>`(
-        select coalesce(json_object_agg(stars, count), '{}')
-        from (select stars, count(*) from reviews where vendor_id = vendors.id group by 1) given)`,
-    })
+    .select({ starCounts: vendors.starCounts })
     .from(vendors)
     .where(and(eq(vendors.id, placeholder("id")), opensForViewer))
     .prepare("star_breakdown"),
@@ -40,7 +37,7 @@ const newest = prepared((db) =>
       ),
     )
     .orderBy(desc(reviews.createdAt), desc(reviews.id))
-    .limit(placeholder("limit"))
+    .limit(pageLimit)
     .prepare("newest_reviews"),
 );
 
@@ -66,7 +63,7 @@ export const reviewHandlers: Handlers = {
         createdAt: iso(review.createdAt),
       }),
     );
-    return { ...page, starCounts: [1, 2, 3, 4, 5].map((count) => stars.counts[count] ?? 0) };
+    return { ...page, ...stars };
   },
 
   "DELETE /reviews/:id/comment": ({ ctx, caller, params }) =>

@@ -34,6 +34,8 @@ export const vendors = pgTable(
     visible: flag(),
     starTotal: tally(),
     ratingCount: tally(),
+    /** How many reviews give 1 to 5 stars. A trigger on reviews, in the migrations, keeps it. */
+    starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
     sessionsCompleted: tally(),
     // Two imagined ratings of 4.5 keep a single review from deciding a vendor's place.
     rank: integer()
