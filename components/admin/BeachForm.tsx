@@ -43,7 +43,6 @@ export function BeachForm({ beach, onClose, children }: Props) {
   const field = (name: keyof typeof draft) => ({
     value: draft[name],
     error: tried ? problems[name] : undefined,
-    blurOnSubmit: false,
     onSubmitEditing: submit,
     onChangeText: (text: string) => setDraft({ ...draft, [name]: text }),
   });

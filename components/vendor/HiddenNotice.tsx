@@ -9,13 +9,19 @@ import { useApplyAgain, useOwnProfile } from "@/hooks/ownProfile";
 
 const quoted = (reason: string | null) => (reason ? `“${reason}”\n` : "");
 
+function useSupportLine() {
+  const email = useHealth()?.supportEmail;
+  return email ? ` Questions? Write to ${email}.` : "";
+}
+
 function Rejected({ reason }: { reason: string | null }) {
   const apply = useApplyAgain();
+  const support = useSupportLine();
   return (
     <Notice
       tone="error"
       title="Your application wasn't accepted"
-      message={`${quoted(reason)}Your profile is hidden. Update it, then apply again.`}
+      message={`${quoted(reason)}Your profile is hidden. Update it, then apply again.${support}`}
     >
       <Button
         compact
@@ -30,13 +36,13 @@ function Rejected({ reason }: { reason: string | null }) {
 }
 
 function Suspended({ reason }: { reason: string | null }) {
-  const support = useHealth()?.supportEmail;
+  const support = useSupportLine();
   return (
     <Notice
       tone="error"
       icon="slash"
       title="Your account is suspended"
-      message={`${quoted(reason)}Surfers can't find or book you. Confirmed bookings and earned payouts stand.${support ? ` Questions? Write to ${support}.` : ""}`}
+      message={`${quoted(reason)}Surfers can't find or book you. Confirmed bookings and earned payouts stand.${support}`}
     />
   );
 }

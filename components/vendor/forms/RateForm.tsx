@@ -35,7 +35,6 @@ export function RateForm({ profile, flow }: FormProps) {
             value={typed}
             onChangeText={setTyped}
             inputMode="decimal"
-            blurOnSubmit={false}
             onSubmitEditing={submit}
             error={tried || cents ? problem : undefined}
             hint={saved > 0 ? "A new rate doesn't change existing bookings." : undefined}

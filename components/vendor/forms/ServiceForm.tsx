@@ -81,7 +81,6 @@ export function ServiceForm({ profile, flow }: FormProps) {
             error={tried ? nameProblem : undefined}
             autoComplete="name"
             autoCapitalize="words"
-            blurOnSubmit={false}
             onSubmitEditing={submit}
           />
         </>

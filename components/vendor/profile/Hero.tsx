@@ -48,11 +48,9 @@ export function Hero({ vendor, compact = false }: { vendor: KnownVendor; compact
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.clear }]}
         />
       )}
-      <LinearGradient
-        colors={[palette.clear, palette.scrim, palette.scrimStrong]}
-        locations={[0, 0.5, 1]}
-        style={styles.foot}
-      >
+      {/* The fade ends above the words, so that they can be read on the brightest picture. */}
+      <LinearGradient colors={[palette.clear, palette.scrim]} style={styles.fade} />
+      <LinearGradient colors={[palette.scrim, palette.scrimStrong]} style={styles.foot}>
         <View style={styles.ring}>
           <Avatar name={displayName} url={vendor.avatarUrl} size={compact ? 66 : 94} />
         </View>
@@ -71,7 +69,8 @@ export function Hero({ vendor, compact = false }: { vendor: KnownVendor; compact
               <Text variant="bodyStrong" color="goldOnPhoto">
                 {shortDollars(hourlyRateCents)}/h
               </Text>
-              {`  ${shortDollars(rateWithFee(hourlyRateCents))} with fee`}
+              {"  "}
+              {shortDollars(rateWithFee(hourlyRateCents))}&nbsp;with&nbsp;fee
             </Text>
           )}
           <View style={styles.pills}>
@@ -88,12 +87,13 @@ export function Hero({ vendor, compact = false }: { vendor: KnownVendor; compact
 const useStyles = makeStyles((palette) => ({
   hero: { minHeight: HERO_HEIGHT, justifyContent: "flex-end", backgroundColor: palette.shore },
   compact: { minHeight: 220 },
+  fade: { height: 64 },
   foot: {
     flexDirection: "row",
     alignItems: "center",
     gap: 14,
     padding: space.md,
-    paddingTop: space.huge,
+    paddingTop: 0,
   },
   ring: { borderRadius: radius.full, borderWidth: 3, borderColor: palette.onPhoto },
   words: { flex: 1, gap: 2 },

@@ -52,7 +52,7 @@ export function OpeningStrip({ profile, fresh, onBook }: Props) {
           {ahead && !onSanDiegoTime(now) && (
             <Text variant="small" color="onGold">
               {" "}
-              San Diego time
+              San&nbsp;Diego&nbsp;time
             </Text>
           )}
         </Text>
