@@ -8,6 +8,7 @@ import { goLive } from "@/services/socket";
 import type { StackRoutes } from "@/types/routes";
 import { Alerts } from "./Alerts";
 import { navigationTheme } from "./appearance";
+import { followScreens } from "./browserHistory";
 import { links } from "./links";
 import { Stack } from "./Stack";
 
@@ -24,6 +25,7 @@ export function SignedIn({ newVendor }: { newVendor: boolean }) {
   useReminders();
   useLiveChat();
   useEffect(() => goLive(), []);
+  useEffect(() => (ready ? followScreens(navigation) : undefined), [ready, navigation]);
 
   return (
     <NavigationContainer

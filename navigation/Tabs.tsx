@@ -36,6 +36,9 @@ const tabsByRole: Record<Role, TabName[]> = {
 
 const firstTabHeader = { headerLeft: () => <DemoMark />, headerRight: () => <Bell /> };
 
+/** A browser only covers the tabs that are not in front, so the keyboard could walk into them. */
+const covered: object = Platform.OS === "web" ? { visibility: "hidden" } : {};
+
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
@@ -45,6 +48,8 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      // A browser's Back retraces every step. Android's returns to the first tab.
+      backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
       screenOptions={{
         ...headerOptions,
         ...(blurredBars && { headerBackground: BarBlur, tabBarBackground: BarBlur }),
@@ -69,7 +74,7 @@ export function Tabs() {
             key={name}
             name={name}
             component={component}
-            options={{
+            options={({ navigation }) => ({
               title,
               headerTitle: name === "Home" ? "Lineup" : undefined,
               tabBarAccessibilityLabel: badge ? `${title}, ${badge} unread` : title,
@@ -77,8 +82,9 @@ export function Tabs() {
               tabBarIcon: ({ focused }) => (
                 <Icon name={icon} size={23} color={focused ? "goldText" : "muted"} />
               ),
+              sceneStyle: navigation.getState().index !== index && covered,
               ...(index === 0 && firstTabHeader),
-            }}
+            })}
           />
         );
       })}

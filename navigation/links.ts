@@ -1,12 +1,29 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
-import type { StackRoutes } from "@/types/routes";
+import type { StackRoutes, TabRoutes } from "@/types/routes";
 import { takeWaitingLink } from "./waitingLink";
+
+/** The tab that Back leads to after a link or a reload. For any other screen it is the first. */
+const TAB_UNDER: Record<string, keyof TabRoutes> = {
+  ChatThread: "Chats",
+  BookingDetail: "Active",
+  Rate: "Active",
+  MoveSession: "Active",
+  EditProfile: "MyProfile",
+  BlockedPeople: "Settings",
+} satisfies Partial<Record<keyof StackRoutes, keyof TabRoutes>>;
 
 /** The web app shares its origin with the API, so no path here may be one of the API's. */
 export const links: LinkingOptions<StackRoutes> = {
   prefixes: [createURL("/"), "lineup://"],
   getInitialURL: takeWaitingLink,
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const opened = state?.routes[1];
+    const tab = opened && TAB_UNDER[opened.name];
+    if (!tab) return state;
+    return { ...state, routes: [{ name: "Tabs", state: { routes: [{ name: tab }] } }, opened] };
+  },
   config: {
     // Puts the tabs under whatever a link opens, so that Back always has somewhere to go.
     initialRouteName: "Tabs",

@@ -27,6 +27,11 @@
       #root {
         display: flex;
       }
+      /* The navigator takes a covered screen out of the layout, which loses its list's place. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
