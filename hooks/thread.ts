@@ -7,7 +7,7 @@ import {
   fetchOlder,
   historyQuery,
   listedThread,
-  threadKey,
+  threadQuery,
   trimHistory,
 } from "@/services/chat/cache";
 import { discardMessage, markRead, useChat } from "@/stores/chat";
@@ -19,10 +19,8 @@ export function useThread(id: string) {
   const readSeq = useChat((chat) => chat.readSeq[id] ?? 0);
   const peerReadSeq = useChat((chat) => chat.peerReadSeq[id] ?? 0);
   const { data, error, refetch } = useQuery({
-    queryKey: threadKey(id),
-    queryFn: () => api("GET /threads/:id", { params: { id } }),
+    ...threadQuery(id),
     initialData: () => listedThread(id),
-    meta: { persist: true },
   });
   const thread: Thread | undefined = data && {
     ...data,

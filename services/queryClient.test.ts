@@ -1,10 +1,10 @@
 import { QueryObserver } from "@tanstack/react-query";
-import { queryClient, refetchEverything, refetchTopics } from "./queryClient";
+import { queryClient, refetch, refetchTopics } from "./queryClient";
 
 test.each([
   ["a change", () => refetchTopics(["threads"])],
-  ["connecting", refetchEverything],
-])("a first reply that is older than %s is fetched again", async (_, refetch) => {
+  ["connecting", refetch],
+])("a first reply that is older than %s is fetched again", async (_, change) => {
   let answerFirst;
   const queryFn = jest
     .fn()
@@ -13,7 +13,7 @@ test.each([
   const observer = new QueryObserver(queryClient, { queryKey: ["threads"], queryFn });
   const stop = observer.subscribe(() => undefined);
 
-  const refetched = refetch();
+  const refetched = change();
   answerFirst("open");
   await refetched;
   expect(observer.getCurrentResult().data).toBe("closed");

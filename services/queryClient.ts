@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from "@tanstack/react-query";
+import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 import { DAY } from "@/domain/time";
 import type { Topic } from "@/domain/wire/events";
 
@@ -25,24 +25,17 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Fetches again every query whose key starts with one of these topics. */
-export async function refetchTopics(topics: readonly Topic[]) {
-  const affected = (query: Query) => topics.some((topic) => topic === query.queryKey[0]);
-  // Invalidation lets a first fetch run on, though its reply may be from before the change.
-  await queryClient.cancelQueries({
-    type: "active",
-    predicate: (query) => affected(query) && query.state.data === undefined,
-  });
-  await queryClient.invalidateQueries({ predicate: affected });
-}
-
-/** After connecting, when any change may have been missed. */
-export async function refetchEverything() {
-  // At launch most queries are on their first fetch. These are shown, not cut off, and then redone.
-  const loading = queryClient.getQueryCache().findAll({
-    fetchStatus: "fetching",
-    predicate: (query) => query.state.data === undefined,
-  });
-  await queryClient.invalidateQueries();
+/** Fetches these queries again, or all of them, so that none keeps a reply from before now. */
+export async function refetch(filters?: QueryFilters) {
+  // Invalidation restarts any fetch but a query's first. That one is shown, and then redone.
+  const loading = queryClient
+    .getQueryCache()
+    .findAll(filters)
+    .filter(({ state }) => state.fetchStatus === "fetching" && state.data === undefined);
+  await queryClient.invalidateQueries(filters);
   await queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) });
 }
+
+/** A query belongs to the topic that its key starts with. */
+export const refetchTopics = (topics: readonly Topic[]) =>
+  refetch({ predicate: ({ queryKey }) => topics.some((topic) => topic === queryKey[0]) });

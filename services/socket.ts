@@ -3,7 +3,7 @@ import { io, type Socket } from "socket.io-client";
 import type { ClientEvents, ServerEvents } from "@/domain/wire/events";
 import { currentToken } from "./api";
 import { checkConnection } from "./connection";
-import { refetchEverything, refetchTopics } from "./queryClient";
+import { refetch, refetchTopics } from "./queryClient";
 import { serverOrigin } from "./serverUrl";
 
 const RETRY_REFUSED_MS = 5000;
@@ -20,7 +20,8 @@ export const socket: Socket<ServerEvents, ClientEvents> = io(serverOrigin, {
 export function goLive() {
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const catchUp = () => void refetchEverything();
+  // Any change may have been missed while the socket was closed.
+  const catchUp = () => void refetch();
   const follow: ServerEvents["changed"] = ({ topics }) => void refetchTopics(topics);
   const recover = (reason: unknown) => {
     if (reason === "io client disconnect") return;

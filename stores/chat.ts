@@ -8,7 +8,7 @@ import { Outbox, type Outgoing } from "@/services/chat/outbox";
 import { emptyPictureShelf, pictureShelf } from "@/services/chat/pictureShelf";
 import { socketTransport } from "@/services/chat/transport";
 import type { PickedFile } from "@/services/pickMedia";
-import { queryClient } from "@/services/queryClient";
+import { refetch } from "@/services/queryClient";
 import { serverNow } from "@/services/serverClock";
 import { socket } from "@/services/socket";
 import { uploadMedia } from "@/services/uploadMedia";
@@ -86,7 +86,7 @@ export function startChat(userId: string) {
     onChange: (outgoing) => useChat.setState({ outgoing }),
     onDelivered: takeMessage,
     // The usual cause is that the thread has closed.
-    onRefused: ({ threadId }) => queryClient.invalidateQueries({ queryKey: threadKey(threadId) }),
+    onRefused: ({ threadId }) => refetch({ queryKey: threadKey(threadId) }),
   }));
   const stopDrafts = restoreDrafts(storage);
 

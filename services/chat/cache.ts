@@ -1,22 +1,22 @@
 import { queryOptions, type InfiniteData } from "@tanstack/react-query";
-import { MAX_PAGE_SIZE } from "@/domain/limits";
 import type { Message, Thread } from "@/domain/wire/chat";
 import type { Page } from "@/domain/wire/common";
 import { api } from "@/services/api";
-import { queryClient } from "@/services/queryClient";
+import { queryClient, refetch } from "@/services/queryClient";
 import {
   catchUp,
   type FetchMessages,
   hasGap,
   type History,
   merge,
+  MOST_UNREAD,
+  reachBack,
   RECENT_MESSAGES,
+  rejoin,
 } from "./history";
 
 const SAVED_THREADS = 10;
 const OLDER_PAGE = 50;
-/** Messages fetched above the first unread one, for context. */
-const LEAD_IN = 5;
 
 export const listKey = ["threads", "list"];
 export const threadKey = (threadId: string) => ["threads", "one", threadId];
@@ -36,13 +36,27 @@ export function listedThread(threadId: string) {
     .find((thread) => thread.id === threadId);
 }
 
+export const threadQuery = (id: string) =>
+  queryOptions({
+    queryKey: threadKey(id),
+    queryFn: () => api("GET /threads/:id", { params: { id } }),
+    meta: { persist: true },
+  });
+
+/** An out-of-date thread will do: it can only make more messages seem unread. */
+const knownThread = async (id: string) =>
+  listedThread(id) ?? queryClient.query({ ...threadQuery(id), staleTime: "static" });
+
 export const historyQuery = (threadId: string) =>
   queryOptions({
     queryKey: historyKey(threadId),
-    queryFn: () => {
-      const wanted = (listedThread(threadId)?.unreadCount ?? 0) + LEAD_IN;
-      const limit = Math.min(MAX_PAGE_SIZE, Math.max(RECENT_MESSAGES, wanted));
-      return catchUp(() => held(threadId), fetcherFor(threadId), limit);
+    queryFn: async () => {
+      const fetchMessages = fetcherFor(threadId);
+      const [recent, { readSeq }] = await Promise.all([
+        catchUp(() => held(threadId), fetchMessages),
+        knownThread(threadId),
+      ]);
+      return rejoin(await reachBack(recent, fetchMessages, readSeq), held(threadId));
     },
     meta: { persist: true },
   });
@@ -54,23 +68,23 @@ export async function fetchOlder(threadId: string) {
   queryClient.setQueryData(historyKey(threadId), merge(held(threadId), older));
 }
 
-/** A thread that nobody is looking at keeps only its recent messages. */
+/** A thread that nobody is looking at keeps only its recent and unread messages. */
 export function trimHistory(threadId: string) {
   const query = queryClient.getQueryCache().find({ queryKey: historyKey(threadId) });
   if (query?.isActive() || held(threadId).length <= RECENT_MESSAGES) return;
   const unread = listedThread(threadId)?.unreadCount ?? 0;
-  const kept = Math.min(MAX_PAGE_SIZE, RECENT_MESSAGES + unread);
+  const kept = RECENT_MESSAGES + Math.min(unread, MOST_UNREAD);
   queryClient.setQueryData(historyKey(threadId), held(threadId).slice(-kept));
 }
 
-export const refetchList = () => queryClient.invalidateQueries({ queryKey: listKey });
+export const refetchList = () => refetch({ queryKey: listKey });
 
 export function takeMessage(message: Message) {
   const queryKey = historyKey(message.threadId);
   if (queryClient.getQueryState(queryKey)) {
     const history = merge(held(message.threadId), [message]);
     queryClient.setQueryData(queryKey, history);
-    if (hasGap(history)) void queryClient.invalidateQueries({ queryKey });
+    if (hasGap(history)) void refetch({ queryKey });
     trimHistory(message.threadId);
   }
   void refetchList();
@@ -82,6 +96,7 @@ export function saveRecentThreads(threads: Thread[]) {
     const history = held(id);
     const isBehind = (history.at(-1)?.seq ?? 0) < (lastMessage?.seq ?? 0) || hasGap(history);
     const wasErased = lastMessage?.erased && !history.at(-1)?.erased;
-    if (isBehind || wasErased) void queryClient.prefetchQuery(historyQuery(id));
+    // A failure shows when the thread is opened.
+    if (isBehind || wasErased) queryClient.query(historyQuery(id)).catch(() => undefined);
   }
 }
