@@ -1,6 +1,7 @@
 import { api } from "@/services/api";
 import { refetchTopics } from "@/services/queryClient";
 import { ApiError } from "@/utils/errors";
+import { useWrite } from "./query";
 import { useUploadQueue } from "./uploadQueue";
 
 /** The vendor's uploads to one booking. */
@@ -13,3 +14,10 @@ export function useDelivery(id: string) {
     await refetchTopics(["bookings"]);
   });
 }
+
+/** For a dialog, which shows the failure itself. */
+export const useWithdrawDelivered = (id: string) =>
+  useWrite(
+    (itemId: string) => api("DELETE /bookings/:id/media/:itemId", { params: { id, itemId } }),
+    { inlineError: true, topics: ["bookings"] },
+  );

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import { testBooking } from "@/testing/bookings";
 import { fakeApi } from "@/testing/fakeApi";
 import { fakeMedia, testMedia } from "@/testing/fakeMedia";
+import { press } from "@/testing/press";
 import { renderScreen } from "@/testing/render";
 import { DeliveredMedia } from "./DeliveredMedia";
 
@@ -17,7 +19,7 @@ const filmed = (changes = {}) =>
 const show = (booking, viewer = surfer) =>
   renderScreen(() => <DeliveredMedia booking={booking} />, {
     user: { id: viewer.id },
-    api: { "POST /bookings/:id/media": booking },
+    api: { "POST /bookings/:id/media": booking, "DELETE /bookings/:id/media/:itemId": booking },
   });
 
 test.each([
@@ -46,6 +48,7 @@ test("a large delivery shows its first nine until asked for all", () => {
   fireEvent.press(screen.getByRole("button", { name: "Show all 12" }));
   fireEvent.press(screen.getByRole("button", { name: "Photo 12 of 12" }));
   expect(screen.getByRole("button", { name: "Save or share at full size" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Withdraw" })).toBeNull();
 });
 
 test("the vendor's picks are uploaded and delivered to this booking", async () => {
@@ -60,4 +63,21 @@ test("the vendor's picks are uploaded and delivered to this booking", async () =
     ]),
   );
   await waitFor(() => expect(screen.queryByLabelText("Uploads")).toBeNull());
+});
+
+test("the vendor withdraws the file on show, after a question", async () => {
+  const deliveredMedia = ["d1", "d2"].map((id) => ({ id, ...testMedia(`file-${id}`) }));
+  const booking = filmed({ actions: ["media", "media/withdraw"], deliveredMedia });
+  show(booking, vendor);
+  await press("Photo 2 of 2");
+  await press("Withdraw");
+  // iOS reports when a modal has gone.
+  act(() => screen.UNSAFE_queryAllByType(Modal).forEach((modal) => modal.props.onDismiss?.()));
+  expect(screen.getByText("Withdraw this photo?")).toBeOnTheScreen();
+
+  await press("Withdraw");
+  await waitFor(() => expect(screen.queryByText("Withdraw this photo?")).toBeNull());
+  expect(fakeApi.callsTo("DELETE /bookings/:id/media/:itemId")).toMatchObject([
+    { params: { id: booking.id, itemId: "d2" } },
+  ]);
 });

@@ -1,14 +1,13 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button, Notice, Section } from "@/components/ui";
-import { radius } from "@/constants/theme";
 import { MAX_DELIVERED_ITEMS } from "@/domain/limits";
 import { mediaLimitsHint } from "@/domain/media";
 import { deliversMedia } from "@/domain/people";
 import type { BookingDetail } from "@/domain/wire/bookings";
 import { counted } from "@/domain/wording";
-import { useDelivery } from "@/hooks/delivery";
+import { useDelivery, useWithdrawDelivered } from "@/hooks/delivery";
 import { useMe } from "@/hooks/session";
+import { confirm } from "@/stores/dialog";
 import type { MediaItem } from "./item";
 import { MediaGrid } from "./MediaGrid";
 import { MediaViewer } from "./MediaViewer";
@@ -29,6 +28,7 @@ export function DeliveredMedia({ booking }: { booking: BookingDetail }) {
   const { deliveredMedia: items, surfer, vendor, status } = booking;
   const me = useMe();
   const delivery = useDelivery(booking.id);
+  const withdraw = useWithdrawDelivered(booking.id);
   const [openAt, setOpenAt] = useState<number | null>(null);
   const [allShown, setAllShown] = useState(false);
 
@@ -42,12 +42,24 @@ export function DeliveredMedia({ booking }: { booking: BookingDetail }) {
   const room = MAX_DELIVERED_ITEMS - items.length - delivery.pending;
   const shown = allShown ? items : items.slice(0, FIRST_SHOWN);
 
+  const canWithdraw = booking.actions.includes("media/withdraw") && items.length > 0;
+  const askToWithdraw = ({ id, kind }: (typeof items)[number]) =>
+    confirm({
+      title: `Withdraw this ${kind === "video" ? "clip" : "photo"}?`,
+      message: `${surfer.displayName} will be told, and won't be able to open it. A copy that they have already saved stays with them.`,
+      confirmLabel: "Withdraw",
+      cancelLabel: "Keep it",
+      destructive: true,
+      action: () => withdraw.mutateAsync(id),
+    });
+
   return (
-    <Section title="Photos and clips" hint={tally(items)}>
+    <Section
+      title="Photos and clips"
+      hint={tally(items) + (canWithdraw ? ". Open one to withdraw it." : "")}
+    >
       {items.length > 0 ? (
-        <View style={styles.gallery}>
-          <MediaGrid items={shown} total={items.length} onOpen={setOpenAt} />
-        </View>
+        <MediaGrid rounded items={shown} total={items.length} onOpen={setOpenAt} />
       ) : (
         <Notice
           icon="camera"
@@ -77,11 +89,15 @@ export function DeliveredMedia({ booking }: { booking: BookingDetail }) {
           onPress={() => delivery.choose({ videos: true, limit: room })}
         />
       )}
-      <MediaViewer savable items={items} openAt={openAt} onClose={() => setOpenAt(null)} />
+      <MediaViewer
+        savable
+        items={items}
+        openAt={openAt}
+        onClose={() => setOpenAt(null)}
+        action={
+          canWithdraw ? { icon: "trash-2", label: "Withdraw", onPress: askToWithdraw } : undefined
+        }
+      />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  gallery: { borderRadius: radius.card, overflow: "hidden" },
-});

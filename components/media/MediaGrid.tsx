@@ -18,10 +18,12 @@ interface Props<Item> {
   lastTile?: ReactNode;
   /** How many items there are in all, when `items` holds only the first of them. */
   total?: number;
+  /** For a grid that sits inside a page's margins, among cards. */
+  rounded?: boolean;
 }
 
 export function MediaGrid<Item extends MediaItem>(props: Props<Item>) {
-  const { items, onOpen, overlay, lastTile, total = items.length } = props;
+  const { items, onOpen, overlay, lastTile, rounded, total = items.length } = props;
   const styles = useStyles();
   return (
     <View style={styles.frame}>
@@ -31,7 +33,7 @@ export function MediaGrid<Item extends MediaItem>(props: Props<Item>) {
             <Tap
               aria-label={itemLabel(item, index, total)}
               onPress={() => onOpen(index)}
-              style={styles.tile}
+              style={[styles.tile, rounded && styles.rounded]}
             >
               <Picture media={item} style={StyleSheet.absoluteFill} />
               {item.kind === "video" && (
@@ -64,6 +66,7 @@ const useStyles = makeStyles((palette) => ({
   // Just under a third, so that rounding never pushes a tile onto the next row.
   cell: { width: "33.33%", aspectRatio: 1 },
   tile: { position: "absolute", top: half, right: half, bottom: half, left: half },
+  rounded: { borderRadius: radius.sm, overflow: "hidden" },
   overlay: { pointerEvents: "box-none" },
   badge: {
     position: "absolute",

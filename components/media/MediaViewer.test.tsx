@@ -4,12 +4,13 @@ import { useState } from "react";
 import { Modal } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { Button } from "@/components/ui";
 import { fakeMedia, testMedia } from "@/testing/fakeMedia";
 import { renderScreen } from "@/testing/render";
 import { MediaGrid } from "./MediaGrid";
 import { MediaViewer } from "./MediaViewer";
 
-const items = [
+const everything = [
   { ...testMedia("dawn"), caption: "Dawn at Black's" },
   testMedia("cutback", "video"),
   testMedia("sunset"),
@@ -17,9 +18,11 @@ const items = [
 const report = jest.fn();
 
 function Gallery() {
+  const [items, setItems] = useState(everything);
   const [openAt, setOpenAt] = useState<number | null>(null);
   return (
     <>
+      <Button label="Withdraw the first" onPress={() => setItems(everything.slice(1))} />
       <MediaGrid items={items} onOpen={setOpenAt} />
       <MediaViewer
         savable
@@ -120,6 +123,17 @@ test("the extra action gets the item on show, once the viewer has closed", () =>
   press("Report");
   // iOS reports when a modal has gone.
   act(() => screen.UNSAFE_queryAllByType(Modal).forEach((modal) => modal.props.onDismiss?.()));
-  expect(report.mock.calls).toEqual([[items[2]]]);
+  expect(report.mock.calls).toEqual([[everything[2]]]);
   expect(screen.queryByText("3 of 3")).toBeNull();
+});
+
+test.each([
+  ["closes when what is on show is withdrawn", /^Photo 1/, []],
+  ["keeps what is on show when something else is withdrawn", /^Photo 3/, ["2 of 2"]],
+])("the viewer %s", (_, opened, counters) => {
+  press(opened);
+  fireEvent.press(screen.getByText("Withdraw the first", { includeHiddenElements: true }));
+  expect(screen.queryAllByText(/^\d of \d$/).map(({ children }) => children.join(""))).toEqual(
+    counters,
+  );
 });

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Modal, Platform } from "react-native";
 import type { MediaItem } from "@/components/media/item";
 import { IconButton, type IconName } from "@/components/ui";
@@ -18,16 +18,21 @@ export interface ViewerProps<Item> {
 }
 
 export function Viewer<Item extends MediaItem>(props: ViewerProps<Item>) {
-  const first = props.openAt === null ? undefined : props.items[props.openAt];
-  return first ? <OpenViewer {...props} first={first} /> : null;
+  return props.openAt === null ? null : <OpenViewer {...props} openAt={props.openAt} />;
 }
 
-function OpenViewer<Item extends MediaItem>(props: ViewerProps<Item> & { first: Item }) {
-  const { items, first, onClose, savable, action } = props;
+function OpenViewer<Item extends MediaItem>(props: ViewerProps<Item> & { openAt: number }) {
+  const { items, openAt, onClose, savable, action } = props;
   // Held by id, so that a list that changes underneath doesn't change what is on show.
-  const [shownId, setShownId] = useState<string | undefined>(first.mediaId);
+  const [shownId, setShownId] = useState(items[openAt]?.mediaId);
   const [leaving, setLeaving] = useState(false);
-  const item = items.find(({ mediaId }) => mediaId === shownId) ?? first;
+  const item = items.find(({ mediaId }) => mediaId === shownId);
+
+  // What is on show can be withdrawn or deleted.
+  useEffect(() => {
+    if (!item) onClose();
+  }, [item, onClose]);
+  if (!item) return null;
 
   const act = () => {
     onClose();
