@@ -1,6 +1,6 @@
-import { DateTime } from "luxon";
-import { addDays, dateOf, type LocalDate, ZONE } from "@/domain/time";
+import { addDays, dateOf, type LocalDate } from "@/domain/time";
 import { dayLabel, longDayLabel, timeLabel } from "@/domain/wording";
+import { phoneZoneDiffers } from "./phoneZone";
 
 export const ERASED = "Message removed";
 
@@ -9,12 +9,14 @@ const daysBack = (date: LocalDate, today: LocalDate) =>
 
 const isThisYear = (date: LocalDate, today: LocalDate) => date.slice(0, 4) === today.slice(0, 4);
 
+export const zoneSuffix = (instant: number) =>
+  phoneZoneDiffers(instant) ? " · San Diego time" : "";
+
 /** `Today`, `Yesterday`, `Saturday, January 9`, with the year or the zone if ours differ. */
-export function dayHeading(date: LocalDate, today: LocalDate) {
+export function dayHeading(instant: number, today: LocalDate) {
+  const date = dateOf(instant);
   const year = isThisYear(date, today) ? "" : `, ${date.slice(0, 4)}`;
-  const onPhone = DateTime.fromISO(`${date}T12:00`);
-  const zone = onPhone.offset === onPhone.setZone(ZONE).offset ? "" : " · San Diego time";
-  return (daysBack(date, today) ?? longDayLabel(date) + year) + zone;
+  return (daysBack(date, today) ?? longDayLabel(date) + year) + zoneSuffix(instant);
 }
 
 /** `9:30 AM`, `Yesterday`, `Sat`, `Jan 9`, `Jan 9, 2026` */

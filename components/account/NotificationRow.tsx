@@ -43,7 +43,9 @@ export function NotificationRow({ notification, now, onPress }: Props) {
         <Icon name={icons[kind]} color={read ? "muted" : "onGold"} />
       </View>
       <View style={styles.words}>
-        <Text variant={read ? "body" : "bodyStrong"}>{title}</Text>
+        <Text variant={read ? "body" : "bodyStrong"} numberOfLines={3}>
+          {title}
+        </Text>
         <Text variant="caption" color="muted" numberOfLines={3}>
           {body}
         </Text>

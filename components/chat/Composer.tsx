@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { View } from "react-native";
+import { useRef, useState } from "react";
+import { type TextInput, View } from "react-native";
 import { FieldError, IconButton } from "@/components/ui";
 import { size, space } from "@/constants/theme";
 import { textStyles } from "@/constants/type";
@@ -19,6 +19,7 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
   const styles = useStyles();
   const palette = usePalette();
   const text = useDrafts((drafts) => drafts[threadId] ?? "");
+  const inputRef = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const problem = textProblem(text, MAX_LENGTH.message);
   const ready = text.trim() !== "" && !problem;
@@ -34,6 +35,8 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
     if (!body || problem) return;
     sendMessage(threadId, body);
     setDraft(threadId, "");
+    // In a browser the button has taken the focus, and with it a phone's keyboard.
+    inputRef.current?.focus();
     onSend();
   }
 
@@ -52,6 +55,7 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
       <View style={styles.controls}>
         <IconButton icon="image" label="Add a photo" onPress={sendPictures} />
         <MessageInput
+          inputRef={inputRef}
           aria-label="Message"
           aria-invalid={!!problem}
           placeholder="Message"

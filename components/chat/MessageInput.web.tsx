@@ -1,19 +1,18 @@
-import { useLayoutEffect, useRef } from "react";
+import { useLayoutEffect } from "react";
 import { TextInput } from "react-native";
 import type { MessageInputProps } from "./MessageInput";
 
 /** A textarea does not grow by itself. Enter sends, and Shift+Enter breaks the line. */
-export function MessageInput({ onEnter, ...props }: MessageInputProps) {
-  const input = useRef<TextInput>(null);
+export function MessageInput({ inputRef, onEnter, ...props }: MessageInputProps) {
   useLayoutEffect(() => {
-    const area = input.current as unknown as HTMLTextAreaElement;
+    const area = inputRef.current as unknown as HTMLTextAreaElement;
     area.style.height = "auto";
     if (area.scrollHeight > 0) area.style.height = `${area.scrollHeight}px`;
-  }, [props.value]);
+  }, [inputRef, props.value]);
 
   return (
     <TextInput
-      ref={input}
+      ref={inputRef}
       multiline
       numberOfLines={1}
       enterKeyHint="send"

@@ -13,6 +13,7 @@ import { Bubble } from "./Bubble";
 import { LatestPill, Separator, TypingDots } from "./ListMarks";
 import { MessageOptions } from "./MessageOptions";
 import { firstUnreadIn, type MessageRow, toRows } from "./rows";
+import { scrollKeys } from "./scrollKeys";
 import { ThreadPictures } from "./ThreadPictures";
 import { useOpeningAt, useThreadScroll } from "./useThreadScroll";
 
@@ -80,6 +81,7 @@ export function MessageList({ thread, messages, ref }: Props) {
         ref={list}
         {...scroll.listProps}
         {...opening}
+        {...scrollKeys}
         inverted
         testID="messages"
         role="group"
@@ -89,7 +91,7 @@ export function MessageList({ thread, messages, ref }: Props) {
         keyExtractor={(row) => row.id}
         renderItem={({ item }) => (
           <View>
-            {item.day && <Separator label={dayHeading(item.day, today)} />}
+            {item.startsDay && <Separator label={dayHeading(item.at, today)} />}
             {item.firstUnread && <Separator gold label="Unread" />}
             <Bubble
               row={item}

@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { Notice, Row, RowGroup, Sheet } from "@/components/ui";
-import { useReport } from "@/hooks/reports";
 import { discardMessage, retryMessage } from "@/stores/chat";
+import { report } from "@/stores/report";
 import { toast } from "@/stores/toast";
 import type { MessageRow } from "./rows";
 import { sheetChoice } from "./sheetChoice";
@@ -13,7 +13,6 @@ async function copy(text: string) {
 
 /** What can be done with one message. Draws nothing without one. */
 export function MessageOptions({ row, onClose }: { row?: MessageRow; onClose: () => void }) {
-  const report = useReport();
   if (!row) return null;
   const { id, body, outgoing, delivery } = row;
   // Once a message has gone out, the server may have it, and discarding could not take it back.

@@ -6,9 +6,14 @@ import { radius, space } from "@/constants/theme";
 import type { Booking } from "@/domain/wire/bookings";
 import type { Thread } from "@/domain/wire/chat";
 import { whenLabel } from "@/domain/wording";
+import { useColumnWidth } from "@/hooks/layout";
 import { useMe } from "@/hooks/session";
 import { makeStyles } from "@/hooks/theme";
 import { useBookingsWith } from "@/hooks/thread";
+import { zoneSuffix } from "@/utils/chatWords";
+
+/** Any narrower, and the date needs the chevron's room to stay on one line. */
+const ROOMY_PX = 360;
 
 /** The pair's next booking. A surfer with none is offered one. */
 export function PinnedBooking({ thread }: { thread: Thread }) {
@@ -36,7 +41,7 @@ function NextBooking({ booking, later }: { booking: Booking; later: number }) {
   const navigation = useNavigation();
   const { role } = useMe();
   const { proposal } = booking;
-  const proposer = proposal?.by === role ? "You" : booking[proposal?.by ?? "vendor"].displayName;
+  const roomy = useColumnWidth() >= ROOMY_PX;
 
   return (
     <Tap
@@ -47,21 +52,23 @@ function NextBooking({ booking, later }: { booking: Booking; later: number }) {
       <View style={styles.line}>
         <View style={styles.grow}>
           <Text variant="captionStrong">{whenLabel(booking.startAt)}</Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {booking.beachName}
+            {zoneSuffix(Date.parse(booking.startAt))}
             {later > 0 && ` · ${later} more booked`}
           </Text>
         </View>
         <View>
           <StatusBadge status={booking.status} />
         </View>
-        <Icon name="chevron-right" size={18} color="muted" />
+        {roomy && <Icon name="chevron-right" size={18} color="muted" />}
       </View>
       {proposal && (
         <View style={[styles.line, styles.proposal]}>
           <Icon name="repeat" size={14} color="goldText" />
           <Text variant="small" style={styles.grow}>
-            {proposer} asked to move it to {whenLabel(proposal.startAt)}
+            {proposal.by === role ? "You" : "They"} asked to move it to{" "}
+            {whenLabel(proposal.startAt)}
           </Text>
         </View>
       )}

@@ -4,9 +4,9 @@ import type { Thread } from "@/domain/wire/chat";
 import { counted, whenLabel } from "@/domain/wording";
 import { useBlock, useUnblock } from "@/hooks/blocks";
 import { useOnline } from "@/hooks/connection";
-import { useReport } from "@/hooks/reports";
 import { useBookingsWith } from "@/hooks/thread";
 import { confirm } from "@/stores/dialog";
+import { report } from "@/stores/report";
 import { sheetChoice } from "./sheetChoice";
 
 interface Props {
@@ -18,7 +18,6 @@ interface Props {
 export function ThreadMenu({ thread: { id, peer, closed }, visible, onClose }: Props) {
   const navigation = useNavigation();
   const offline = !useOnline();
-  const report = useReport();
   const block = useBlock();
   const unblock = useUnblock();
   const bookings = useBookingsWith(peer.id) ?? [];

@@ -1,4 +1,4 @@
-import { dateOf, type LocalDate, MINUTE } from "@/domain/time";
+import { dateOf, MINUTE } from "@/domain/time";
 import type { Message, Thread } from "@/domain/wire/chat";
 import type { Outgoing } from "@/services/chat/outbox";
 
@@ -14,9 +14,8 @@ export interface MessageRow {
   at: number;
   /** Set on one's own messages. */
   delivery?: Delivery;
-  /** Set on the first message of each day. */
-  day?: LocalDate;
   firstUnread: boolean;
+  startsDay: boolean;
   startsGroup: boolean;
   endsGroup: boolean;
 }
@@ -30,7 +29,7 @@ interface Sources {
 
 const GROUP_WITHIN = 5 * MINUTE;
 
-type Bare = Omit<MessageRow, "day" | "startsGroup" | "endsGroup">;
+type Bare = Omit<MessageRow, "startsDay" | "startsGroup" | "endsGroup">;
 
 const sameDay = (a: Bare, b: Bare) => dateOf(a.at) === dateOf(b.at);
 
@@ -76,7 +75,7 @@ export function toRows({ thread, stored, outgoing, firstUnreadId }: Sources): Me
     const above = bare[index - 1];
     return {
       ...row,
-      day: above && sameDay(above, row) ? undefined : dateOf(row.at),
+      startsDay: !above || !sameDay(above, row),
       startsGroup: !together(above, row),
       endsGroup: !together(row, bare[index + 1]),
     };

@@ -1,27 +1,26 @@
-import { Avatar, Button, PagedList, Row, RowGroup } from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { Avatar, Button, Card, PagedList, Text } from "@/components/ui";
 import type { Person } from "@/domain/wire/common";
 import { useBlockedPeople, useUnblock } from "@/hooks/blocks";
 
 function BlockedPerson({ person: { id, displayName, avatarUrl } }: { person: Person }) {
   const unblock = useUnblock();
   return (
-    <RowGroup>
-      <Row
-        title={displayName}
-        leading={<Avatar name={displayName} url={avatarUrl} />}
-        trailing={
-          <Button
-            compact
-            needsNetwork
-            variant="secondary"
-            label="Unblock"
-            aria-label={`Unblock ${displayName}`}
-            loading={unblock.isPending}
-            onPress={() => unblock.mutate(id)}
-          />
-        }
+    <Card style={styles.person}>
+      <Avatar name={displayName} url={avatarUrl} />
+      <Text numberOfLines={2} style={styles.name}>
+        {displayName}
+      </Text>
+      <Button
+        compact
+        needsNetwork
+        variant="secondary"
+        label="Unblock"
+        aria-label={`Unblock ${displayName}`}
+        loading={unblock.isPending}
+        onPress={() => unblock.mutate(id)}
       />
-    </RowGroup>
+    </Card>
   );
 }
 
@@ -38,3 +37,8 @@ export function BlockedPeople() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  person: { flexDirection: "row", alignItems: "center", gap: 12, padding: 12 },
+  name: { flex: 1 },
+});

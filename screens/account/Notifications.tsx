@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { NotificationRow } from "@/components/account/NotificationRow";
+import { ZoneNote } from "@/components/booking/ZoneNote";
 import { Button, Divider, PagedList, Row, RowGroup, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { MINUTE } from "@/domain/time";
@@ -28,6 +29,7 @@ export function Notifications({ navigation }: ScreenProps<"Notifications">) {
           />
         </RowGroup>
       )}
+      {list.items.length > 0 && <ZoneNote at={now} />}
       {list.items.length > 0 && (
         <View style={styles.summary}>
           <Text variant="caption" color="muted">

@@ -5,8 +5,10 @@ import { FlatList } from "react-native";
 import { useLiveChat } from "@/hooks/chat";
 import { testBooking } from "@/testing/bookings";
 import { testMessage, testThread } from "@/testing/chats";
-import { page } from "@/testing/fakeApi";
+import { fakeApi, page } from "@/testing/fakeApi";
+import { testMedia } from "@/testing/fakeMedia";
 import { fakeSocket } from "@/testing/fakeSocket";
+import { press } from "@/testing/press";
 import { renderScreen } from "@/testing/render";
 import { ChatThread } from "./ChatThread";
 
@@ -17,10 +19,11 @@ function LiveThread(props) {
   return <ChatThread {...props} />;
 }
 
-async function open({ bookings = [], ...thread } = {}) {
+async function open({ bookings = [], later = [], ...thread } = {}) {
   const api = {
     "GET /threads/:id": testThread(thread),
-    "GET /threads/:id/messages": page([testMessage(1, "Hello")]),
+    "GET /threads/:id/messages": page([...later, testMessage(1, "Hello")]),
+    "POST /reports": { id: "r1" },
     "GET /bookings": page(bookings),
   };
   const view = renderScreen(LiveThread, { params: { threadId: "t1" }, api });
@@ -95,9 +98,7 @@ it("copies a message", async () => {
 it("pins the next booking with its proposal, and opens it", async () => {
   const proposal = { startAt: "2027-06-04T17:00:00Z", by: "vendor" };
   const { currentRoute } = await open({ bookings: [testBooking({ proposal })] });
-  fireEvent.press(
-    await screen.findByText("Vera Vendor asked to move it to Fri, Jun 4 at 10:00 AM"),
-  );
+  fireEvent.press(await screen.findByText("They asked to move it to Fri, Jun 4 at 10:00 AM"));
   expect(currentRoute()).toEqual({ name: "BookingDetail", params: { bookingId: "b1" } });
 });
 
@@ -111,4 +112,57 @@ it("says why a thread is closed, in place of the input", async () => {
   await open({ closed: "vendorHidden" });
   expect(screen.getByText(/closed while the vendor's profile is hidden/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("Message")).toBeNull();
+});
+
+it.each([
+  ["thread", "t1", () => press("Chat options")],
+  ["message", "m1", () => fireEvent(screen.getByLabelText("Vera Vendor: Hello"), "longPress")],
+])("reports a %s, with the reason", async (kind, refId, showOptions) => {
+  await open();
+  await showOptions();
+  await press(/^Report/);
+  fireEvent.changeText(screen.getByLabelText("What's wrong?"), "Asked to be paid in cash");
+  await press("Send report");
+  await screen.findByText("Report sent. Thank you.");
+  expect(fakeApi.callsTo("POST /reports")).toMatchObject([
+    { body: { kind, refId, reason: "Asked to be paid in cash" } },
+  ]);
+});
+
+it("opens a picture among the thread's others, in the order sent", async () => {
+  await open({
+    later: [
+      testMessage(4, "The car park", { image: testMedia("park") }),
+      testMessage(3, "", { image: testMedia("gone"), erased: true }),
+      testMessage(2, "", { image: testMedia("tower") }),
+    ],
+  });
+  await press("Vera Vendor: Photo. The car park");
+  expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Photo 2 of 2: The car park")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Save or share at full size")).toBeOnTheScreen();
+  await press("Close");
+  expect(screen.queryByText("2 of 2")).toBeNull();
+});
+
+it("opened by a link, reaches back to the first unread message", async () => {
+  const all = Array.from({ length: 140 }, (_, index) =>
+    testMessage(140 - index, `Wave ${140 - index}`),
+  );
+  const api = {
+    "GET /threads/:id": testThread({ readSeq: 20, unreadCount: 120, lastMessage: all[0] }),
+    "GET /threads/:id/messages": ({ query: { before = 141, limit } }) =>
+      page(all.filter(({ seq }) => seq < Number(before)).slice(0, Number(limit))),
+  };
+  renderScreen(LiveThread, { params: { threadId: "t1" }, api });
+  await screen.findByText("Unread");
+  const { data } = screen.UNSAFE_getByType(FlatList).props;
+  expect(data.find((row) => row.firstUnread).body).toBe("Wave 21");
+});
+
+it("offers the way back from someone else's chat", async () => {
+  const { currentRoute } = renderScreen(LiveThread, { params: { threadId: "t9" } });
+  await screen.findByText("Chat not found");
+  await press("Go back");
+  expect(currentRoute().name).toBe("Tabs");
 });

@@ -13,13 +13,29 @@ import { useBarInsets } from "@/hooks/layout";
 import { makeStyles } from "@/hooks/theme";
 import { type Messages, useMessages, useThread } from "@/hooks/thread";
 import type { ScreenProps } from "@/types/routes";
+import { ApiError } from "@/utils/errors";
 
-export function ChatThread({ route }: ScreenProps<"ChatThread">) {
+export function ChatThread({ route, navigation }: ScreenProps<"ChatThread">) {
   const { threadId } = route.params;
   const { thread, error, refetch } = useThread(threadId);
   const messages = useMessages(threadId);
   if (thread) return <Conversation key={threadId} thread={thread} messages={messages} />;
-  return <Page>{error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}</Page>;
+  return (
+    <Page>
+      {error instanceof ApiError && error.status === 404 ? (
+        <EmptyState
+          icon="search"
+          title="Chat not found"
+          message="It may belong to another account."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <SkeletonRows />
+      )}
+    </Page>
+  );
 }
 
 interface Props {

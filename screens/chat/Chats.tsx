@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { ZoneNote } from "@/components/booking/ZoneNote";
 import { TEXT_INSET, ThreadRow } from "@/components/chat/ThreadRow";
 import { Divider, type EmptyStateProps, PagedList, SearchField } from "@/components/ui";
 import { searchForm } from "@/domain/text";
@@ -62,7 +63,10 @@ export function Chats() {
       list={{ ...list, items }}
       header={
         (items.length > 0 || search !== "") && (
-          <SearchField label="Search chats" value={search} onChangeText={setSearch} />
+          <>
+            <SearchField label="Search chats" value={search} onChangeText={setSearch} />
+            {items[0] && <ZoneNote at={activeAt(items[0])} />}
+          </>
         )
       }
       renderItem={(thread) => <ThreadRow thread={thread} today={today} />}

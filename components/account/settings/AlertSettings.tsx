@@ -64,7 +64,10 @@ function Permission() {
 export function AlertSettings() {
   const { role } = useMe();
   return (
-    <Section title="Notifications" hint="The list behind the bell fills whatever you choose.">
+    <Section
+      title="Notifications"
+      hint="Choose what alerts you. Everything still shows under the bell."
+    >
       <Permission />
       <RowGroup>
         {TOGGLES_FOR[role ?? "surfer"].map((name) => (

@@ -48,7 +48,9 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         onChangeText={(text) => {
           setCode(text.replace(/\D/g, "").slice(0, CODE_LENGTH));
           setIncomplete(false);
+          if (verify.isError) verify.reset();
         }}
+        blurOnSubmit={false}
         onSubmitEditing={submit}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -43,7 +43,9 @@ export function EmailStep({ initialEmail, onSent }: Props) {
         onChangeText={(text) => {
           setEmail(text);
           setProblem(undefined);
+          if (request.isError) request.reset();
         }}
+        blurOnSubmit={false}
         onSubmitEditing={submit}
         inputMode="email"
         autoComplete="email"

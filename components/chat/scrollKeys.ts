@@ -1,0 +1,2 @@
+/** Only a browser scrolls by keyboard. */
+export const scrollKeys: object = {};
