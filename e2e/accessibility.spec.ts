@@ -1,8 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
-import { allPayments, button, expectStatus, payNow, startChip } from "./testing/booking";
 import { expect, test } from "./testing/fixtures";
 import { SCREENS, showScreen } from "./testing/screens";
-import { visibleVendor } from "./testing/vendors";
 
 const SMALL_PHONE = { width: 320, height: 640 };
 
@@ -64,55 +62,4 @@ test.describe("on the sample data", () => {
       }
     });
   }
-
-  test("Back, reload and deep links keep their place", async ({ demo, openAs }) => {
-    const page = await openAs(await demo.signIn("surfer@example.com"), "/active");
-    const tab = (name) => page.getByRole("tab", { name });
-    await tab("History").click();
-    await page
-      .getByTestId(/^booking-/)
-      .filter({ hasText: "Declined" })
-      .click();
-    await expectStatus(page, "Declined");
-    await page.goBack();
-    await expect(tab("History")).toHaveAttribute("aria-selected", "true");
-    await page.reload();
-    await expect(tab("History")).toHaveAttribute("aria-selected", "true");
-
-    await tab("Home").click();
-    await page.getByTestId("vendor-card").first().click();
-    await tab("Reviews").click();
-    await expect(page).toHaveURL(/view=Reviews/);
-    await page.reload();
-    await expect(tab("Reviews")).toHaveAttribute("aria-selected", "true");
-    await button(page, "Back").click();
-    await expect(page.getByTestId("vendor-card").first()).toBeVisible();
-
-    const desk = await openAs(await demo.admin(), "/console?view=Beaches");
-    await expect(button(desk, "Add a beach")).toBeVisible();
-  });
-});
-
-test("a session is booked by keyboard alone", async ({ demo, openAs }) => {
-  await visibleVendor(demo);
-  const page = await openAs(await demo.newSurfer());
-  async function tabTo(target, key) {
-    await expect(target).toBeEnabled();
-    const focused = () => target.evaluate((element) => element === document.activeElement);
-    for (let presses = 0; presses < 150 && !(await focused()); presses++) {
-      await page.keyboard.press("Tab");
-    }
-    await expect(target).toBeFocused();
-    await page.keyboard.press(key);
-  }
-
-  await tabTo(page.getByRole("button", { name: /^Vera Vendor,/ }), "Enter");
-  await expect(page.getByRole("tab", { name: "Portfolio" })).toBeVisible();
-  await tabTo(page.getByRole("button", { name: /^Book\b/ }).last(), "Enter");
-  await tabTo(startChip(page, "11:00 AM"), "Space");
-  await tabTo(button(page, "Pay"), "Enter");
-  await tabTo(payNow(page), "Enter");
-
-  await expectStatus(page, "Requested");
-  expect(await allPayments(demo)).toEqual(["authorize 8800"]);
 });

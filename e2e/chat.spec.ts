@@ -145,6 +145,11 @@ test("a long thread opens at its first unread message and holds its place", asyn
   await expect(bubble(page, "Wave 151")).toBeInViewport();
   await expect.poll(unread).toBe(0);
 
+  await page.getByTestId("messages").press("PageUp");
+  await expect(bubble(page, "Wave 151")).not.toBeInViewport();
+  await page.getByTestId("messages").press("End");
+  await expect(bubble(page, "Wave 151")).toBeInViewport();
+
   await page.getByTestId("messages").hover();
   await expect(async () => {
     await page.mouse.wheel(0, -2000);
@@ -175,7 +180,8 @@ test("typing shows, Shift+Enter breaks the line, and a draft outlasts a reload",
   await surferPage.reload();
   await expect(input(surferPage)).toHaveValue("One\nTwo");
 
-  await input(surferPage).press("Enter");
+  await surferPage.getByRole("button", { name: "Send" }).click();
+  await expect(input(surferPage)).toBeFocused();
   await expectBubbles(vendorPage, ["You: Tides: example.com/tides", "Sam Surfer: One\nTwo"]);
   await expect(input(surferPage)).toHaveValue("");
 });

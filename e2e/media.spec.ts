@@ -125,6 +125,30 @@ test("the viewer works by keyboard", async ({ demo, openAs }) => {
   await expect(tile).toBeFocused();
 });
 
+test("a viewer whose code can't be fetched says so, and later Back closes it", async ({
+  demo,
+  openAs,
+}) => {
+  const { surfer, deliver, path } = await sessionInProgress(demo);
+  await deliver(await samplePhoto());
+  const page = await openAs(surfer, "/active");
+  await page.route("**/Viewer-*.js", (route) => route.abort());
+  await page
+    .getByTestId(/^booking-/)
+    .first()
+    .click();
+  const tile = page.getByRole("button", { name: "Photo 1 of 1" });
+  await tile.click();
+  await expect(page.getByText(/That couldn't be opened/)).toBeVisible();
+
+  await page.unroute("**/Viewer-*.js");
+  await tile.click();
+  await expect(viewerOn(page)).toBeVisible();
+  await page.goBack();
+  await expect(viewerOn(page)).toBeHidden();
+  await expect(page).toHaveURL(path);
+});
+
 test("the viewer works by touch: swipe, pinch, and pull down to close", async ({
   demo,
   openAs,

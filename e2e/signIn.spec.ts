@@ -42,6 +42,7 @@ test("a wrong code keeps the form, and a new vendor lands on onboarding", async 
   await page.keyboard.press("Enter");
   await expect(page.getByRole("alert")).toContainText(/code/);
   await expect(page.getByLabel("Code")).toHaveValue("123456");
+  await expect(page.getByLabel("Code")).toBeFocused();
 
   await button(page, "Change email").click();
   await signUp(page, "Vendor");

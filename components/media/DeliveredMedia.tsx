@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Button, Notice, Section } from "@/components/ui";
+import { Button, Notice, Section, Text } from "@/components/ui";
 import { MAX_DELIVERED_ITEMS } from "@/domain/limits";
 import { mediaLimitsHint } from "@/domain/media";
 import { deliversMedia } from "@/domain/people";
@@ -54,10 +54,7 @@ export function DeliveredMedia({ booking }: { booking: BookingDetail }) {
     });
 
   return (
-    <Section
-      title="Photos and clips"
-      hint={tally(items) + (canWithdraw ? ". Open one to withdraw it." : "")}
-    >
+    <Section title="Photos and clips" hint={tally(items)}>
       {items.length > 0 ? (
         <MediaGrid rounded items={shown} total={items.length} onOpen={setOpenAt} />
       ) : (
@@ -77,6 +74,11 @@ export function DeliveredMedia({ booking }: { booking: BookingDetail }) {
           label={`Show all ${items.length}`}
           onPress={() => setAllShown(true)}
         />
+      )}
+      {canWithdraw && (
+        <Text variant="small" color="muted">
+          Sent one by mistake? Open it to withdraw it.
+        </Text>
       )}
       <UploadList queue={delivery.queue} />
       {canDeliver && (

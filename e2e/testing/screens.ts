@@ -14,6 +14,15 @@ async function enterEmail(page) {
   await page.getByLabel("Email").press("Enter");
 }
 
+async function startSignUp(page) {
+  await enterEmail(page);
+  await page.getByLabel("Code").fill("000000");
+  await page.getByLabel("Code").press("Enter");
+  await press("radio", /Surfer/)(page);
+}
+
+const holdMessage = (page) => page.getByTestId("message").first().click({ delay: 700 });
+
 async function surferScreens(surfer) {
   const [maya] = (await surfer.get("/vendors?q=Maya")).items;
   const active = (await surfer.get("/bookings?segment=active")).items;
@@ -55,6 +64,7 @@ async function surferScreens(surfer) {
     ["Chats", "/chats", /Noa/],
     ["Chat", chat, /[AP]M/],
     ["Chat options", chat, /Block/, sheet(tap("Chat options"))],
+    ["Message options", chat, /^Copy$/, sheet(holdMessage)],
     ["Notifications", "/updates", /Noa/],
     ["Account", "/account", /Sign out/],
     ["Delete account", "/account", /Delete/, sheet(tap(/^Delete account/))],
@@ -113,6 +123,7 @@ export const SCREENS = {
   visitor: () => [
     ["Sign in", "/", /Email/],
     ["Code", "/", /newcomer@example.com/, enterEmail],
+    ["Sign up", "/", /Your level/, startSignUp],
   ],
   surfer: surferScreens,
   instructor: instructorScreens,
