@@ -1,6 +1,6 @@
 import { addDays, dateOf, type LocalDate } from "@/domain/time";
 import { dayLabel, longDayLabel, timeLabel } from "@/domain/wording";
-import { phoneZoneDiffers } from "./phoneZone";
+import { onSanDiegoTime } from "./zone";
 
 export const ERASED = "Message removed";
 
@@ -9,8 +9,7 @@ const daysBack = (date: LocalDate, today: LocalDate) =>
 
 const isThisYear = (date: LocalDate, today: LocalDate) => date.slice(0, 4) === today.slice(0, 4);
 
-export const zoneSuffix = (instant: number) =>
-  phoneZoneDiffers(instant) ? " · San Diego time" : "";
+export const zoneSuffix = (instant: number) => (onSanDiegoTime(instant) ? "" : " · San Diego time");
 
 /** `Today`, `Yesterday`, `Saturday, January 9`, with the year or the zone if ours differ. */
 export function dayHeading(instant: number, today: LocalDate) {

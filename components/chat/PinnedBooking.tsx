@@ -6,14 +6,11 @@ import { radius, space } from "@/constants/theme";
 import type { Booking } from "@/domain/wire/bookings";
 import type { Thread } from "@/domain/wire/chat";
 import { whenLabel } from "@/domain/wording";
-import { useColumnWidth } from "@/hooks/layout";
+import { useNarrow } from "@/hooks/layout";
 import { useMe } from "@/hooks/session";
 import { makeStyles } from "@/hooks/theme";
 import { useBookingsWith } from "@/hooks/thread";
 import { zoneSuffix } from "@/utils/chatWords";
-
-/** Any narrower, and the date needs the chevron's room to stay on one line. */
-const ROOMY_PX = 360;
 
 /** The pair's next booking. A surfer with none is offered one. */
 export function PinnedBooking({ thread }: { thread: Thread }) {
@@ -41,7 +38,8 @@ function NextBooking({ booking, later }: { booking: Booking; later: number }) {
   const navigation = useNavigation();
   const { role } = useMe();
   const { proposal } = booking;
-  const roomy = useColumnWidth() >= ROOMY_PX;
+  // On a small phone the date needs the chevron's room to stay on one line.
+  const narrow = useNarrow();
 
   return (
     <Tap
@@ -61,7 +59,7 @@ function NextBooking({ booking, later }: { booking: Booking; later: number }) {
         <View>
           <StatusBadge status={booking.status} />
         </View>
-        {roomy && <Icon name="chevron-right" size={18} color="muted" />}
+        {!narrow && <Icon name="chevron-right" size={18} color="muted" />}
       </View>
       {proposal && (
         <View style={[styles.line, styles.proposal]}>

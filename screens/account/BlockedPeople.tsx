@@ -1,26 +1,28 @@
-import { StyleSheet } from "react-native";
-import { Avatar, Button, Card, PagedList, Text } from "@/components/ui";
+import { Avatar, Button, PagedList, Row, RowGroup } from "@/components/ui";
 import type { Person } from "@/domain/wire/common";
 import { useBlockedPeople, useUnblock } from "@/hooks/blocks";
 
 function BlockedPerson({ person: { id, displayName, avatarUrl } }: { person: Person }) {
   const unblock = useUnblock();
   return (
-    <Card style={styles.person}>
-      <Avatar name={displayName} url={avatarUrl} />
-      <Text numberOfLines={2} style={styles.name}>
-        {displayName}
-      </Text>
-      <Button
-        compact
-        needsNetwork
-        variant="secondary"
-        label="Unblock"
-        aria-label={`Unblock ${displayName}`}
-        loading={unblock.isPending}
-        onPress={() => unblock.mutate(id)}
+    <RowGroup>
+      <Row
+        title={displayName}
+        titleLines={2}
+        leading={<Avatar name={displayName} url={avatarUrl} />}
+        trailing={
+          <Button
+            compact
+            needsNetwork
+            variant="secondary"
+            label="Unblock"
+            aria-label={`Unblock ${displayName}`}
+            loading={unblock.isPending}
+            onPress={() => unblock.mutate(id)}
+          />
+        }
       />
-    </Card>
+    </RowGroup>
   );
 }
 
@@ -37,8 +39,3 @@ export function BlockedPeople() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  person: { flexDirection: "row", alignItems: "center", gap: 12, padding: 12 },
-  name: { flex: 1 },
-});

@@ -50,7 +50,6 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           setIncomplete(false);
           if (verify.isError) verify.reset();
         }}
-        blurOnSubmit={false}
         onSubmitEditing={submit}
         inputMode="numeric"
         autoComplete="one-time-code"

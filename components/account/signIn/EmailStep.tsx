@@ -45,7 +45,6 @@ export function EmailStep({ initialEmail, onSent }: Props) {
           setProblem(undefined);
           if (request.isError) request.reset();
         }}
-        blurOnSubmit={false}
         onSubmitEditing={submit}
         inputMode="email"
         autoComplete="email"
