@@ -18,7 +18,12 @@ queryClient.setDefaultOptions({
 });
 
 // These parts of FlashList and the tab bar update on timers of their own, which no test awaits.
-const selfUpdating = ["VirtualizedList", "ViewHolderCollection", "BottomTabView"];
+const selfUpdating = [
+  "VirtualizedList",
+  "ForwardRef(FlashList)",
+  "ViewHolderCollection",
+  "BottomTabView",
+];
 const logError = console.error;
 console.error = (...parts) => {
   if (!(String(parts[0]).includes("act(") && selfUpdating.includes(parts[1]))) logError(...parts);
