@@ -48,7 +48,7 @@ test("Acceptance check 3: no 2 h session runs past a 19:45 sunset", async ({ dem
 test("Acceptance check 4: 90 minutes at $80 is $120 + $12 = $132", async ({ demo, openAs }) => {
   const vendor = await visibleVendor(demo);
   const page = await openAs(await demo.newSurfer(), `/vendor/${vendor.id}/book?date=2027-03-04`);
-  await page.getByRole("radio", { name: "1 h 30 min" }).click();
+  await page.getByRole("radio", { name: "1.5 h" }).click();
   const sums = [/\$120\.00$/, /^Service fee.*\$12\.00$/, /^Total\$132\.00$/];
   await expect(page.getByTestId("order-summary").getByTestId(/^amount-/)).toHaveText(sums);
 
@@ -122,6 +122,8 @@ test("a phone in Tokyo books on San Diego's clock", async ({ demo, openAs }) => 
   await expect(page.getByText("All times are San Diego time.")).toBeVisible();
   await expect(page.getByTestId("day-2027-03-01")).toBeChecked();
   await page.getByTestId("day-2027-03-14").click();
+  await expect(page).toHaveURL(/date=2027-03-14/);
+  await page.reload();
   await openPaymentSheet(page, "1:00 PM");
   await payNow(page).click();
 

@@ -172,7 +172,7 @@ test("a no-show is reported, refunded and booked again", async ({
   await (await demo.admin()).post(`/admin/bookings/${id}/refund`);
   await expect(page.getByTestId("status")).toContainText("$132.00 was refunded to your card.");
   await page.getByRole("button", { name: /^Book again/ }).click();
-  await expect(page.getByRole("radio", { name: "1 h 30 min" })).toBeChecked();
+  await expect(page.getByRole("radio", { name: "1.5 h" })).toBeChecked();
   await expect(page.getByLabel("Note (optional)")).toHaveValue("Goofy-footed");
 });
 

@@ -1,4 +1,5 @@
-import { beachNamed } from "@/server/testing/market";
+import { beachNamed, book } from "@/server/testing/market";
+import { button, startChip } from "./testing/booking";
 import { expect, test } from "./testing/fixtures";
 import { visibleVendor } from "./testing/vendors";
 
@@ -43,6 +44,55 @@ test("Home filters by level, type, name, beach and date", async ({ demo, openAs 
 
   await page.getByRole("button", { name: "Clear filters" }).click();
   await expect(cards).toHaveCount(2);
+});
+
+/** Keeps every reply about one vendor back, until the function that it gives is called. */
+async function holdReplies(page, vendor) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(new RegExp(`/vendors/${vendor.id}`), (route) =>
+    released.then(() => route.fallback()),
+  );
+  return release;
+}
+
+test("a profile is drawn from its card before any reply", async ({ demo, openAs }) => {
+  const vendor = await visibleVendor(demo);
+  const page = await openAs(await demo.newSurfer());
+  const release = await holdReplies(page, vendor);
+  await page.getByTestId("vendor-card").click();
+
+  await expect(page.getByRole("heading", { name: "Vera Vendor" })).toBeVisible();
+  await expect(page.getByText(/\$88/).filter({ visible: true })).toHaveCount(1);
+  await expect(button(page, "Book")).toBeEnabled();
+  const photos = page.getByRole("button", { name: /^Photo \d of 3/ });
+  await expect(photos).toHaveCount(0);
+  release();
+  await expect(photos).toHaveCount(3);
+});
+
+test("a start that was taken since the last visit is never offered", async ({ demo, openAs }) => {
+  const vendor = await visibleVendor(demo);
+  const page = await openAs(await demo.newSurfer());
+  const nextOpening = page.getByRole("button", { name: /^Next opening: / });
+  await page.getByTestId("vendor-card").click();
+  await expect(nextOpening).toHaveAccessibleName(/Today at 8:30 AM/);
+  await button(page, "Book").click();
+  await expect(startChip(page, "8:30 AM")).toBeVisible();
+  await button(page, "Close").click();
+  await button(page, "Back").click();
+
+  await book(await demo.newSurfer(), vendor, "2027-03-01 08:30");
+  const release = await holdReplies(page, vendor);
+  await page.getByTestId("vendor-card").click();
+  await expect(page.getByRole("button", { name: /^Photo 1 of 3/ })).toBeVisible();
+  await expect(nextOpening).toHaveCount(0);
+  await button(page, "Book").click();
+  await expect(page.getByLabel("Loading open times")).toBeVisible();
+
+  release();
+  await expect(startChip(page, "10:00 AM")).toBeVisible();
+  await expect(startChip(page, "8:30 AM")).toHaveCount(0);
 });
 
 test("a beach on the map shows its vendors, and filters Home from then on", async ({

@@ -1,8 +1,10 @@
-import { useState } from "react";
-import { DURATIONS_MIN, MAX_LENGTH, SHORTEST_SESSION_MIN } from "@/domain/limits";
+import { type NavigationProp, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { DURATIONS_MIN, MAX_LENGTH, MAX_LESSONS, SHORTEST_SESSION_MIN } from "@/domain/limits";
+import { offersSeries } from "@/domain/people";
 import { type Cadence, checkSeries, proposeSeries } from "@/domain/series";
 import { textProblem } from "@/domain/text";
-import { dateOf, iso, type LocalDate } from "@/domain/time";
+import { DAY, dateOf, iso, type LocalDate } from "@/domain/time";
 import type { VendorProfile } from "@/domain/wire/vendors";
 import { useFilters } from "@/stores/filters";
 import type { StackRoutes } from "@/types/routes";
@@ -24,15 +26,19 @@ interface Draft {
 function firstDraft(vendor: VendorProfile, link: StackRoutes["Book"]): Draft {
   const filters = useFilters.getState();
   const beaches = [link.beachId, filters.beachId, vendor.nextOpening?.beachId, ...vendor.beachIds];
-  const startAt = Date.parse(link.startAt ?? "");
-  const linked = startAt > 0 && startAt < Date.UTC(2999, 0);
+  const starts = (link.startAt?.split(",") ?? [])
+    .map((start) => Date.parse(start))
+    .filter((start) => start > 0 && start < Date.UTC(2999, 0))
+    .sort((a, b) => a - b)
+    .slice(0, vendor.type && offersSeries(vendor.type) ? MAX_LESSONS : 1);
+  const [first, second = Infinity] = starts;
   return {
     beachId: beaches.find((id) => id && vendor.beachIds.includes(id)) ?? "",
     durationMin: DURATIONS_MIN.find((min) => min === link.durationMin) ?? SHORTEST_SESSION_MIN,
-    date: linked ? dateOf(startAt) : (link.date ?? filters.date),
-    starts: linked ? [startAt] : [],
-    lessonCount: 1,
-    cadence: "weekly",
+    date: first ? dateOf(first) : (link.date ?? filters.date),
+    starts,
+    lessonCount: Math.max(1, starts.length),
+    cadence: first && second - first < 4 * DAY ? "daily" : "weekly",
     note: link.note ?? "",
   };
 }
@@ -44,8 +50,18 @@ function resized({ starts, cadence }: Draft, count: number): number[] {
   return [...starts, ...proposeSeries(last, count - starts.length + 1, cadence).slice(1)];
 }
 
+/** Keeps the choices in the address, from which a reload makes the same draft. */
+function useAddress({ beachId, durationMin, date, starts }: Draft) {
+  const navigation = useNavigation<NavigationProp<StackRoutes, "Book">>();
+  const startAt = starts.map(iso).join() || undefined;
+  useEffect(() => {
+    navigation.setParams({ beachId, durationMin, date: date ?? undefined, startAt });
+  }, [navigation, beachId, durationMin, date, startAt]);
+}
+
 export function useBookingForm(vendor: VendorProfile, link: StackRoutes["Book"]) {
   const [draft, setDraft] = useState(() => firstDraft(vendor, link));
+  useAddress(draft);
   const { beachId, durationMin, starts, lessonCount, cadence, note } = draft;
   const change = (changes: Partial<Draft>) => setDraft((old) => ({ ...old, ...changes }));
   const plan = (planned: number[], changes?: Partial<Draft>) => {

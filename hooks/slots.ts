@@ -38,6 +38,8 @@ function useOpenings(key: unknown[], fetchSlots: (range: Range) => Promise<Slots
     placeholderData: keepPreviousData,
     // Other people's bookings close starts, and no event tells this user of those.
     refetchInterval: MINUTE,
+    // For the same reason, starts are forgotten as soon as no screen shows them.
+    gcTime: 0,
   });
   return {
     days: query.data?.days.map((day) => ({ ...day, starts: day.starts.filter((at) => at > now) })),

@@ -25,6 +25,7 @@ export type StackRoutes = {
     vendorId: string;
     beachId?: string;
     date?: string;
+    /** One start, or a series' starts with commas between. */
     startAt?: string;
     durationMin?: number;
     note?: string;

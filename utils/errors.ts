@@ -18,3 +18,7 @@ export const errorMessage = (error: unknown) =>
 
 /** True when the server never answered, so that the same request is worth sending again. */
 export const wentUnanswered = (error: unknown) => error instanceof ApiError && error.status === 0;
+
+/** A link named something that is gone, is someone else's, or is no id at all. */
+export const isNotFound = (error: unknown) =>
+  error instanceof ApiError && (error.status === 404 || error.status === 400);

@@ -6,6 +6,7 @@ import { type OpenDay, spanOf } from "@/domain/slots";
 import type { LocalDate } from "@/domain/time";
 import { dayLabel, durationLabel, longDayLabel } from "@/domain/wording";
 import { useConditions } from "@/hooks/conditions";
+import { useShort } from "@/hooks/layout";
 import { StartChips } from "./StartChips";
 import { TideChart } from "./TideChart";
 import { ZoneNote } from "./ZoneNote";
@@ -26,7 +27,9 @@ interface Props {
 /** One day's tide, light and starts, with arrows to compare it with the open days around it. */
 export function DayTimes(props: Props) {
   const { days, day, beachId, durationMin, markGolden, startAt, onStart, onDate, children } = props;
-  const conditions = useConditions(beachId, day.date).data;
+  const { data: conditions, isError } = useConditions(beachId, day.date);
+  // A short screen has no room for both, and the starts are what was asked for.
+  const startsFirst = useShort();
   const open = days.filter(({ starts }) => starts.length > 0).map(({ date }) => date);
   const previous = open.filter((date) => date < day.date).at(-1);
   const next = open.find((date) => date > day.date);
@@ -43,6 +46,15 @@ export function DayTimes(props: Props) {
     />
   );
 
+  const chart = (
+    <TideChart
+      daylight={day}
+      conditions={conditions}
+      failed={isError}
+      session={chosen === undefined ? undefined : spanOf(chosen, durationMin)}
+    />
+  );
+
   return (
     <Section
       title="Start time"
@@ -55,11 +67,7 @@ export function DayTimes(props: Props) {
       }
     >
       <ZoneNote at={day.sunriseAt} />
-      <TideChart
-        daylight={day}
-        conditions={conditions}
-        session={chosen === undefined ? undefined : spanOf(chosen, durationMin)}
-      />
+      {!startsFirst && chart}
       {children}
       {day.starts.length === 0 && (
         <Notice icon="calendar" message={`No ${durationLabel(durationMin)} openings on this day.`}>
@@ -80,6 +88,7 @@ export function DayTimes(props: Props) {
         onSelect={onStart}
         markGolden={markGolden}
       />
+      {startsFirst && chart}
     </Section>
   );
 }

@@ -109,8 +109,7 @@ const useStyles = makeStyles((palette) => ({
   words: { flex: 1 },
   problem: {
     gap: space.sm,
-    paddingLeft: space.md + NUMBER + 12,
-    paddingRight: space.md,
+    paddingHorizontal: space.md,
     paddingBottom: 12,
   },
 }));

@@ -26,5 +26,5 @@ export function PayBar({ totalCents, caption, button }: Props) {
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: 12 },
   words: { flex: 1 },
-  button: { minWidth: 140, maxWidth: "60%" },
+  button: { minWidth: "38%", maxWidth: "60%" },
 });

@@ -6,10 +6,12 @@ import { DURATIONS_MIN } from "@/domain/limits";
 import { shortDollars } from "@/domain/money";
 import { TYPE_LABELS } from "@/domain/people";
 import type { VendorProfile } from "@/domain/wire/vendors";
-import { durationLabel } from "@/domain/wording";
 import type { BookingForm } from "@/hooks/bookingForm";
+import { useColumnWidth } from "@/hooks/layout";
 
 const BEACHES_FIRST_SHOWN = 5;
+/** The narrowest screen whose page holds every duration in a row. */
+const ROW_WIDTH = 390;
 
 /** Who, where and for how long. */
 export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: BookingForm }) {
@@ -19,6 +21,7 @@ export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: 
   const beaches = vendor.beaches.filter(
     ({ id }, index) => allBeaches || index < BEACHES_FIRST_SHOWN || id === openedAt,
   );
+  const inOneRow = useColumnWidth() >= ROW_WIDTH;
   const hidden = vendor.beaches.length - beaches.length;
 
   return (
@@ -32,10 +35,10 @@ export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: 
           <Text variant="caption" color="muted">
             {vendor.type ? `${TYPE_LABELS[vendor.type]} · ${rate}` : rate}
           </Text>
+          {vendor.instantBook && (
+            <Badge tone="gold" icon="zap" label="Instant book" style={styles.badge} />
+          )}
         </View>
-        {vendor.instantBook && (
-          <Badge tone="gold" icon="zap" label="Instant book" style={styles.badge} />
-        )}
       </View>
       <Section title="Beach">
         <ChipRow wrap label="Beach">
@@ -58,16 +61,18 @@ export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: 
         </ChipRow>
       </Section>
       <Section title="Duration">
-        <ChipRow wrap label="Duration">
+        <View role="radiogroup" aria-label="Duration" style={styles.durations}>
           {DURATIONS_MIN.map((minutes) => (
             <Chip
               key={minutes}
-              label={durationLabel(minutes)}
+              fitted
+              label={`${minutes / 60} h`}
               selected={minutes === form.durationMin}
               onPress={() => form.setDuration(minutes)}
+              style={inOneRow ? styles.seventh : styles.quarter}
             />
           ))}
-        </ChipRow>
+        </View>
       </Section>
     </>
   );
@@ -76,5 +81,8 @@ export function SessionChoices({ vendor, form }: { vendor: VendorProfile; form: 
 const styles = StyleSheet.create({
   vendor: { flexDirection: "row", alignItems: "center", gap: 12 },
   words: { flex: 1 },
-  badge: { alignSelf: "center", marginLeft: space.xs },
+  badge: { marginTop: space.xs },
+  durations: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  seventh: { flexBasis: "12%" },
+  quarter: { flexGrow: 0, flexBasis: "23.9%" },
 });

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon, Tap, Text } from "@/components/ui";
 import { radius, space } from "@/constants/theme";
 import { isGoldenHour } from "@/domain/daylight";
@@ -6,6 +6,7 @@ import type { OpenDay } from "@/domain/slots";
 import { minuteOf } from "@/domain/time";
 import type { Conditions } from "@/domain/wire/beaches";
 import { timeLabel } from "@/domain/wording";
+import { useNarrow } from "@/hooks/layout";
 import { makeStyles } from "@/hooks/theme";
 import { tideLabel } from "@/utils/tides";
 
@@ -22,8 +23,7 @@ interface Props {
 
 export function StartChips({ day, conditions, selected, onSelect, markGolden }: Props) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale < 350 ? "50%" : "33.33%";
+  const cellWidth = useNarrow() ? "50%" : "33.33%";
   const isGolden = (startAt: number) => markGolden && isGoldenHour(startAt, day);
   const parts = [
     { name: "Morning", starts: day.starts.filter((start) => minuteOf(start) < NOON_MIN) },

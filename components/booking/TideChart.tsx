@@ -1,7 +1,7 @@
 import { useId, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from "react-native-svg";
-import { Card, Icon, Text } from "@/components/ui";
+import { Card, Icon, Skeleton, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import type { Span } from "@/domain/slots";
 import { dateOf, instantAt } from "@/domain/time";
@@ -101,12 +101,13 @@ interface Props {
   /** Known before the tides are, so the card keeps its size while they load. */
   daylight: { sunriseAt: number | string; sunsetAt: number | string };
   conditions: Conditions | undefined;
+  failed?: boolean;
   /** Shaded on the chart. */
   session?: Span;
 }
 
 /** The day's tide between sunrise and sunset. */
-export function TideChart({ daylight, conditions, session }: Props) {
+export function TideChart({ daylight, conditions, failed, session }: Props) {
   const styles = useStyles();
   const likelyWidth = useColumnWidth() - 2 * space.md;
   const [measuredWidth, setMeasuredWidth] = useState(0);
@@ -121,8 +122,14 @@ export function TideChart({ daylight, conditions, session }: Props) {
           onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
           style={styles.plot}
         >
-          {conditions && (
+          {conditions ? (
             <Plot conditions={conditions} session={session} width={measuredWidth || likelyWidth} />
+          ) : failed ? (
+            <Text variant="caption" color="muted" style={styles.missing}>
+              {"The tides didn't load. You can still choose a time."}
+            </Text>
+          ) : (
+            <Skeleton height={CHART_HEIGHT} style={styles.square} />
           )}
         </View>
         <View style={styles.light}>
@@ -147,6 +154,8 @@ const useStyles = makeStyles(() => ({
   figure: { gap: 6 },
   card: { padding: 0, gap: 0, overflow: "hidden" },
   plot: { height: CHART_HEIGHT },
+  missing: { margin: "auto", padding: space.md, textAlign: "center" },
+  square: { borderRadius: 0 },
   turn: { position: "absolute", width: LABEL_WIDTH, alignItems: "center" },
   hour: {
     position: "absolute",

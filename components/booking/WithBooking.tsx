@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { EmptyState, ErrorState, Page, SkeletonRows } from "@/components/ui";
 import type { BookingDetail } from "@/domain/wire/bookings";
 import { useBooking } from "@/hooks/bookings";
-import { ApiError } from "@/utils/errors";
+import { isNotFound } from "@/utils/errors";
 
 interface Props {
   id: string;
@@ -16,10 +16,9 @@ export function WithBooking({ id, children }: Props) {
   const { data, error, refetch } = useBooking(id);
   if (data) return children(data, refetch);
 
-  const unknown = error instanceof ApiError && (error.status === 404 || error.status === 400);
   return (
     <Page>
-      {unknown ? (
+      {isNotFound(error) ? (
         <EmptyState
           icon="search"
           title="Booking not found"

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { spanOf } from "@/domain/slots";
+import { queryClient } from "@/services/queryClient";
 import { setFilters } from "@/stores/filters";
 import { bookableVendor, checkoutReplies, slotsFor } from "@/testing/checkout";
 import { fakeApi, type Replies } from "@/testing/fakeApi";
@@ -97,6 +98,58 @@ it("shows a clash, and drops the start that was taken", async () => {
   await press("Pay");
   await screen.findByText(message);
   expect(screen.queryByRole("radio", { name: /^9:00 AM/ })).toBeNull();
+});
+
+it("keeps its choices in the address, and starts from them again", async () => {
+  const series = {
+    beachId: "tourmaline",
+    durationMin: 90,
+    date: "2027-06-09",
+    startAt: "2027-06-09T16:00:00.000Z,2027-06-10T16:00:00.000Z",
+  };
+  const { currentRoute } = open({ date: series.date });
+  for (const choice of ["Tourmaline", "1.5 h", /^9:00 AM/]) await press(choice, "radio");
+  await press("More lessons");
+  await press("Daily", "radio");
+  expect(currentRoute().params).toEqual({ vendorId: "vera", ...series });
+
+  screen.unmount();
+  open(series);
+  await screen.findByText("All 2 times are open");
+  expect(await radio("Daily")).toBeChecked();
+  expect(screen.getByTestId("order-summary")).toHaveTextContent(/Jun 10Tourmaline.*\$264\.00$/);
+});
+
+it("shows no start from an earlier visit, since it may have been taken", async () => {
+  const link = { startAt: "2027-06-10T16:00:00Z" };
+  open(link);
+  await radio(/^9:00 AM/);
+  screen.unmount();
+  await waitFor(() => expect(queryClient.getQueriesData({ queryKey: ["slots"] })).toEqual([]));
+
+  let answer = () => {};
+  const reply = new Promise<void>((resolve) => (answer = resolve));
+  const taken = [spanOf(Date.parse(link.startAt), 60)];
+  open(link, { "GET /vendors/:id/slots": (call) => reply.then(() => slotsFor(call, taken)) });
+  await screen.findByLabelText("Loading open times");
+  expect(screen.queryByRole("radio", { name: /[AP]M/ })).toBeNull();
+  expect(screen.getByRole("button", { name: "Pay" })).toBeDisabled();
+  answer();
+  await screen.findByText("9:00 AM won't work");
+});
+
+it("still offers starts when the tides fail to load", async () => {
+  const fault = () => Promise.reject(new ApiError(500, "internal", "Sorry."));
+  open({}, { "GET /beaches/:id/conditions": fault });
+  await screen.findByText(/^The tides didn't load/);
+  await radio("9:00 AM");
+});
+
+it("offers no form for a saved profile whose vendor has since been hidden", async () => {
+  queryClient.setQueryData(["vendors", "profile", "vera"], bookableVendor());
+  const gone = () => Promise.reject(new ApiError(404, "not_found", "No such vendor."));
+  open({}, { "GET /vendors/:id": gone });
+  await screen.findByText("Not taking bookings");
 });
 
 it("holds nothing while the note is too long", async () => {
