@@ -6,6 +6,7 @@ import { space } from "@/constants/theme";
 import { dollars } from "@/domain/money";
 import type { Booking } from "@/domain/wire/bookings";
 import { dayLabel } from "@/domain/wording";
+import { useNarrow } from "@/hooks/layout";
 import { useMe } from "@/hooks/session";
 import { hoursLabel, lessonLabel, peerOf } from "@/utils/sessionWords";
 import { StatusBadge } from "./StatusBadge";
@@ -19,6 +20,7 @@ interface Props {
 export function BookingCard({ booking, children }: Props) {
   const navigation = useNavigation();
   const { role } = useMe();
+  const narrow = useNarrow();
   const peer = peerOf(booking, role);
   const lesson = lessonLabel(booking);
   const { payoutCents, capturedCents, refundedCents, refundOwedCents } = booking.receipt;
@@ -33,16 +35,16 @@ export function BookingCard({ booking, children }: Props) {
         onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
         style={styles.summary}
       >
-        <Avatar name={peer.displayName} url={peer.avatarUrl} size={60} />
+        <Avatar name={peer.displayName} url={peer.avatarUrl} size={narrow ? 44 : 60} />
         <View style={styles.words}>
           <View style={styles.line}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {peer.displayName}
             </Text>
             {cents > 0 && <Text variant="captionStrong">{dollars(cents)}</Text>}
           </View>
           <View style={styles.when}>
-            <Text variant="caption">{dayLabel(booking.startAt)} ·</Text>
+            <Text variant="captionStrong">{dayLabel(booking.startAt)}</Text>
             <Text variant="caption">{hoursLabel(booking)}</Text>
           </View>
           <Text variant="caption" color="muted" numberOfLines={1}>
@@ -67,7 +69,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
   name: { flex: 1 },
   // On a small phone the hours drop to the next line whole.
-  when: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  when: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
   foot: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.sm },
 });

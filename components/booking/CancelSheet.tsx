@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Card, Divider, Field, Notice, OfflineNotice, Sheet, Text } from "@/components/ui";
@@ -23,7 +24,8 @@ interface Props {
 
 /** States the exact refund, and cancels only for that amount. A typed reason outlasts closing. */
 export function CancelSheet({ booking, refundCents, visible, onClose }: Props) {
-  const { id, status, totalCents, surfer } = booking;
+  const { id, status, totalCents } = booking;
+  const navigation = useNavigation();
   const asVendor = useMe().role === "vendor";
   const cancel = useCancel(id);
   const [reason, setReason] = useState("");
@@ -31,6 +33,16 @@ export function CancelSheet({ booking, refundCents, visible, onClose }: Props) {
   const problem = textProblem(reason, MAX_LENGTH.reason);
   const charged = status !== "requested";
   const keptCents = totalCents - refundCents;
+
+  function close() {
+    if (cancel.isError) cancel.reset();
+    onClose();
+  }
+
+  function moveInstead() {
+    close();
+    navigation.navigate("MoveSession", { bookingId: id });
+  }
 
   const footer = (
     <>
@@ -44,7 +56,7 @@ export function CancelSheet({ booking, refundCents, visible, onClose }: Props) {
         disabled={Boolean(problem)}
         onPress={() => cancel.mutate({ reason, expectedRefundCents: refundCents })}
       />
-      <Button variant="secondary" label="Keep it" disabled={cancel.isPending} onPress={onClose} />
+      <Button variant="secondary" label="Keep it" disabled={cancel.isPending} onPress={close} />
     </>
   );
 
@@ -52,7 +64,7 @@ export function CancelSheet({ booking, refundCents, visible, onClose }: Props) {
     <Sheet
       visible={visible}
       title={charged ? "Cancel this session?" : "Cancel this request?"}
-      onClose={onClose}
+      onClose={close}
       footer={footer}
     >
       <Text color="muted">
@@ -70,13 +82,21 @@ export function CancelSheet({ booking, refundCents, visible, onClose }: Props) {
         <Divider />
         <AmountRow
           strong
-          label={asVendor ? `${surfer.displayName} gets back` : "You get back"}
+          label={asVendor ? "The surfer gets back" : "You get back"}
           cents={refundCents}
         />
         {asVendor && <AmountRow label="You get" cents={0} />}
       </Card>
       {keptCents > 0 && booking.actions.includes("reschedule") && (
-        <Notice icon="repeat" message="You could ask to move the session instead. That's free." />
+        <Notice icon="repeat" message="You could ask to move the session instead. That's free.">
+          <Button
+            compact
+            variant="secondary"
+            label="Move it instead"
+            disabled={cancel.isPending}
+            onPress={moveInstead}
+          />
+        </Notice>
       )}
       <Field
         multiline

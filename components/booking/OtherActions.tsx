@@ -3,6 +3,7 @@ import { useState } from "react";
 import { OfflineNotice, Row, RowGroup, Spinner } from "@/components/ui";
 import { SEGMENTS } from "@/domain/lifecycle/state";
 import { dollars } from "@/domain/money";
+import { FORMER_USER } from "@/domain/people";
 import type { BookingDetail } from "@/domain/wire/bookings";
 import { useAddToCalendar, useDispute } from "@/hooks/bookingActions";
 import { useOnline } from "@/hooks/connection";
@@ -35,6 +36,7 @@ export function OtherActions({ booking }: { booking: BookingDetail }) {
       onPress: () => navigation.navigate("MoveSession", { bookingId }),
     },
     surfing &&
+      booking.vendor.displayName !== FORMER_USER &&
       SEGMENTS.history.some((past) => past === status) && {
         icon: "rotate-cw" as const,
         title: "Book again",

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { Avatar, Button, Tap, Text } from "@/components/ui";
+import { Avatar, Button, IconButton, Tap, Text } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { FORMER_USER, SKILL_LABELS, TYPE_LABELS } from "@/domain/people";
 import type { Booking } from "@/domain/wire/bookings";
 import type { Person } from "@/domain/wire/common";
 import { useOpenThread } from "@/hooks/chat";
+import { useNarrow } from "@/hooks/layout";
 import { useMe } from "@/hooks/session";
 
 function Identity({ person, about }: { person: Person; about: string }) {
@@ -28,7 +29,9 @@ function Identity({ person, about }: { person: Person; about: string }) {
 export function People({ booking: { id, surfer, vendor } }: { booking: Booking }) {
   const navigation = useNavigation();
   const { role } = useMe();
+  const narrow = useNarrow();
   const chat = useOpenThread();
+  const message = () => chat.open({ bookingId: id }, (role === "vendor" ? surfer : vendor).id);
 
   const surferRow = (
     <View accessible style={styles.person}>
@@ -60,14 +63,24 @@ export function People({ booking: { id, surfer, vendor } }: { booking: Booking }
   return (
     <View style={styles.row}>
       {role === "vendor" ? surferRow : vendorRow}
-      <Button
-        compact
-        variant="secondary"
-        icon="message-circle"
-        label="Message"
-        loading={chat.opening}
-        onPress={() => chat.open({ bookingId: id }, (role === "vendor" ? surfer : vendor).id)}
-      />
+      {narrow ? (
+        <IconButton
+          variant="inset"
+          icon="message-circle"
+          label="Message"
+          disabled={chat.opening}
+          onPress={message}
+        />
+      ) : (
+        <Button
+          compact
+          variant="secondary"
+          icon="message-circle"
+          label="Message"
+          loading={chat.opening}
+          onPress={message}
+        />
+      )}
     </View>
   );
 }

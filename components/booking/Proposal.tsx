@@ -35,7 +35,7 @@ export function Proposal({ booking, proposal: { startAt, by } }: Props) {
         </Text>
       </View>
       <View>
-        <Text variant="subheading">{sessionLabel({ startAt, durationMin })}</Text>
+        <Text variant="bodyStrong">{sessionLabel({ startAt, durationMin })}</Text>
         <Text variant="caption" color="muted">
           Instead of {whenLabel(booking.startAt)}
         </Text>

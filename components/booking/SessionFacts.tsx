@@ -18,7 +18,7 @@ import { ZoneNote } from "./ZoneNote";
 
 /** When and where, with the tide for as long as the session lies ahead. */
 export function SessionFacts({ booking }: { booking: BookingDetail }) {
-  const { beachId, beachName, meetingPoint, note, durationMin, surfer, vendor } = booking;
+  const { beachId, beachName, meetingPoint, note, durationMin, vendor } = booking;
   const { role } = useMe();
   const startAt = Date.parse(booking.startAt);
   const active = SEGMENTS.active.some((status) => status === booking.status);
@@ -47,7 +47,7 @@ export function SessionFacts({ booking }: { booking: BookingDetail }) {
         {note ? (
           <Fact
             icon="file-text"
-            title={role === "surfer" ? "Your note" : `Note from ${surfer.displayName}`}
+            title={role === "surfer" ? "Your note" : "The surfer's note"}
             message={note}
           />
         ) : null}
@@ -55,7 +55,7 @@ export function SessionFacts({ booking }: { booking: BookingDetail }) {
           <Fact
             icon="activity"
             title={`Tide ${tide}`}
-            message={`At the start${golden ? ", in the golden hour" : ""}. Predicted for La Jolla.`}
+            message={`At the start${golden ? ", in the golden hour" : ""}${active ? "" : ", as predicted for La Jolla"}`}
           />
         )}
       </Card>

@@ -4,11 +4,13 @@ import { Button, Chip, ErrorState, Icon, Row, Sheet, SkeletonRows, Text } from "
 import { space } from "@/constants/theme";
 import { counted } from "@/domain/wording";
 import { useBeaches } from "@/hooks/beaches";
+import { useNarrow } from "@/hooks/layout";
 import { setFilters, useFilters } from "@/stores/filters";
 
 export function BeachFilter() {
   const beachId = useFilters((filters) => filters.beachId);
   const { data: beaches, error, refetch } = useBeaches();
+  const narrow = useNarrow();
   const [open, setOpen] = useState(false);
   const chosen = beaches?.find((beach) => beach.id === beachId);
   const areas = [...new Set(beaches?.map((beach) => beach.area))];
@@ -29,7 +31,7 @@ export function BeachFilter() {
     <>
       <Chip
         role="button"
-        icon="map-pin"
+        icon={narrow ? undefined : "map-pin"}
         label={label}
         aria-label={`Beach: ${label}`}
         selected={beachId !== null}

@@ -1,15 +1,23 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Button, Chip, MonthCalendar, Sheet, Text } from "@/components/ui";
 import { DAYS_AHEAD } from "@/domain/limits";
 import { addDays, type LocalDate } from "@/domain/time";
 import { dayLabel } from "@/domain/wording";
 import { useToday } from "@/hooks/clock";
+import { useNarrow } from "@/hooks/layout";
 import { setFilters, useFilters } from "@/stores/filters";
 
 export function DateFilter() {
   const date = useFilters((filters) => filters.date);
   const today = useToday();
+  const narrow = useNarrow();
   const [open, setOpen] = useState(false);
+
+  // The app can stay open overnight.
+  const passed = date !== null && date < today;
+  useEffect(() => {
+    if (passed) setFilters({ date: null });
+  }, [passed]);
 
   function choose(next: LocalDate | null) {
     setFilters({ date: next });
@@ -21,7 +29,7 @@ export function DateFilter() {
     <>
       <Chip
         role="button"
-        icon="calendar"
+        icon={narrow ? undefined : "calendar"}
         label={label}
         aria-label={`Date: ${label}`}
         selected={date !== null}

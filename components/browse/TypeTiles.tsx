@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { Icon, Tap, Text } from "@/components/ui";
 import { radius, space } from "@/constants/theme";
 import { VENDOR_TYPES, type VendorType } from "@/domain/people";
+import { useNarrow } from "@/hooks/layout";
 import { makeStyles } from "@/hooks/theme";
 import { typeIcons } from "./typeIcons";
 
@@ -19,6 +20,7 @@ interface Props {
 
 export function TypeTiles({ selected, onToggle }: Props) {
   const styles = useStyles();
+  const narrow = useNarrow();
   return (
     <View role="group" aria-label="Vendor type" style={styles.tiles}>
       {VENDOR_TYPES.map((type) => {
@@ -29,7 +31,7 @@ export function TypeTiles({ selected, onToggle }: Props) {
             role="checkbox"
             aria-checked={on}
             onPress={() => onToggle(type)}
-            style={[styles.tile, on && styles.on]}
+            style={[styles.tile, narrow ? styles.fitted : styles.even, on && styles.on]}
           >
             <Icon name={typeIcons[type]} color={on ? "goldText" : "muted"} />
             <Text
@@ -50,7 +52,6 @@ export function TypeTiles({ selected, onToggle }: Props) {
 const useStyles = makeStyles((palette) => ({
   tiles: { flexDirection: "row", gap: space.sm },
   tile: {
-    flex: 1,
     alignItems: "center",
     gap: 2,
     paddingVertical: space.sm,
@@ -59,5 +60,7 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1, minWidth: "20%" },
   on: { borderColor: palette.goldText, backgroundColor: palette.goldWash },
 }));

@@ -7,12 +7,14 @@ import { rateWithFee, shortDollars } from "@/domain/money";
 import { TYPE_LABELS } from "@/domain/people";
 import type { VendorCard } from "@/domain/wire/browse";
 import { counted } from "@/domain/wording";
+import { useNarrow } from "@/hooks/layout";
 import { makeStyles, usePalette } from "@/hooks/theme";
 import { serverUrl } from "@/services/serverUrl";
 
 export function VendorTile({ vendor, onPress }: { vendor: VendorCard; onPress: () => void }) {
   const styles = useStyles();
   const palette = usePalette();
+  const narrow = useNarrow();
   const { displayName, hourlyRateCents, ratingCount, photoUrl, photoPlaceholder } = vendor;
   const rate = shortDollars(hourlyRateCents);
   const withFee = `${shortDollars(rateWithFee(hourlyRateCents))} with fee`;
@@ -31,7 +33,7 @@ export function VendorTile({ vendor, onPress }: { vendor: VendorCard; onPress: (
       testID="vendor-card"
       aria-label={spoken.filter(Boolean).join(", ")}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, narrow && styles.tall]}
     >
       <Image
         source={photoUrl && serverUrl(photoUrl)}
@@ -48,7 +50,7 @@ export function VendorTile({ vendor, onPress }: { vendor: VendorCard; onPress: (
         <View style={styles.rating}>
           {ratingCount > 0 && <Star size={12} color="goldOnPhoto" />}
           <Text variant="smallStrong" color="onPhoto">
-            {ratingCount > 0 ? `${rating} (${ratingCount})` : "New"}
+            {ratingCount === 0 ? "New" : narrow ? rating : `${rating} (${ratingCount})`}
           </Text>
         </View>
         {vendor.isSample && <Badge label="Sample" tone="overlay" />}
@@ -67,14 +69,12 @@ export function VendorTile({ vendor, onPress }: { vendor: VendorCard; onPress: (
         <Text variant="small" color="onPhoto">
           {TYPE_LABELS[vendor.type]}
         </Text>
-        <View style={styles.rates}>
-          <Text variant="captionStrong" color="goldOnPhoto">
-            {rate}/h
-          </Text>
-          <Text variant="small" color="onPhoto">
-            {withFee}
-          </Text>
-        </View>
+        <Text variant="captionStrong" color="goldOnPhoto" style={styles.rate}>
+          {rate}/h
+        </Text>
+        <Text variant="small" color="onPhoto">
+          {withFee}
+        </Text>
       </LinearGradient>
     </Tap>
   );
@@ -101,11 +101,12 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.shore,
     overflow: "hidden",
   },
+  tall: { aspectRatio: 0.64 },
   head: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    gap: space.xs,
+    rowGap: space.xs,
     padding: space.sm,
   },
   rating: {
@@ -119,13 +120,7 @@ const useStyles = makeStyles((palette) => ({
   },
   foot: { position: "absolute", left: 0, right: 0, bottom: 0, padding: 10, paddingTop: 36 },
   instant: { marginBottom: space.xs },
-  rates: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    columnGap: 6,
-    marginTop: 2,
-  },
+  rate: { marginTop: 2 },
   skeletons: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   skeleton: { flexBasis: "45%", flexGrow: 1, aspectRatio, borderRadius: radius.card },
 }));

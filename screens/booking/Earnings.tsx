@@ -9,6 +9,7 @@ import type { Booking } from "@/domain/wire/bookings";
 import { dayLabel } from "@/domain/wording";
 import { useAddressedView } from "@/hooks/addressedView";
 import { type EarningsSegment, useEarnings } from "@/hooks/bookings";
+import { useNarrow } from "@/hooks/layout";
 import { makeStyles } from "@/hooks/theme";
 
 const ORDER = ["upcoming", "owed", "paid"] as const;
@@ -29,6 +30,7 @@ function progress({ status, beachName, receipt: { payoutAt, paidOutCents } }: Bo
 export function Earnings() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const narrow = useNarrow();
   const [segment, setSegment] = useAddressedView(ORDER, "upcoming");
   const list = useEarnings(segment);
   const opening = useEarnings("upcoming");
@@ -47,14 +49,9 @@ export function Earnings() {
         <Text variant="smallStrong" color={chosen ? "onGold" : "muted"}>
           {tiles[name].label}
         </Text>
-        {totals ? (
-          <Text
-            variant="bodyStrong"
-            color={chosen ? "onGold" : "text"}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {shortDollars(totals[`${name}Cents`])}
+        {totals || list.error ? (
+          <Text variant="bodyStrong" color={chosen ? "onGold" : "text"}>
+            {totals ? shortDollars(totals[`${name}Cents`]) : "–"}
           </Text>
         ) : (
           <Skeleton width={56} height={22} />
@@ -67,22 +64,31 @@ export function Earnings() {
     <PagedList
       list={list}
       gap={space.sm}
-      empty={{ icon: "dollar-sign", title: `Nothing ${segment} yet` }}
+      empty={{
+        icon: "dollar-sign",
+        title: `Nothing ${segment} yet`,
+        message: tiles[segment].about,
+      }}
       header={
         <>
           <View role="tablist" style={styles.tiles}>
             {ORDER.map(renderTile)}
           </View>
-          <Text variant="caption" color="muted">
-            {tiles[segment].about}
-          </Text>
+          {list.items.length > 0 && (
+            <Text variant="caption" color="muted">
+              {tiles[segment].about}
+            </Text>
+          )}
         </>
       }
       renderItem={(booking) => (
         <RowGroup>
           <Row
-            leading={<Avatar name={booking.surfer.displayName} url={booking.surfer.avatarUrl} />}
+            leading={
+              !narrow && <Avatar name={booking.surfer.displayName} url={booking.surfer.avatarUrl} />
+            }
             title={booking.surfer.displayName}
+            titleLines={1}
             subtitle={`${dayLabel(booking.startAt)} · ${progress(booking)}`}
             trailing={<Text variant="bodyStrong">{dollars(booking.receipt.payoutCents)}</Text>}
             onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
@@ -94,9 +100,11 @@ export function Earnings() {
 }
 
 const useStyles = makeStyles((palette) => ({
-  tiles: { flexDirection: "row", gap: space.sm },
+  // A long total widens its tile, and is never cut short.
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: "30%",
     gap: space.xs,
     paddingHorizontal: 10,
     paddingVertical: space.md,

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DAY } from "@/domain/time";
 import { refetchTopics } from "@/services/queryClient";
 import { setFilters, useFilters } from "@/stores/filters";
 import { shores, swamis, vendorCard } from "@/testing/browse";
-import { fakeApi, page, type Replies } from "@/testing/fakeApi";
+import { fakeApi, page, type Replies, TEST_NOW } from "@/testing/fakeApi";
 import { press } from "@/testing/press";
 import { renderScreen } from "@/testing/render";
 import { ApiError } from "@/utils/errors";
@@ -110,6 +111,14 @@ test("offline, the grid stays under a banner, and refreshes on reconnecting", as
   act(() => fakeApi.setOnline(true));
   await waitFor(() => expect(screen.queryByText("Leo Park")).toBeNull());
   expect(screen.queryByText(/You're offline/)).toBeNull();
+});
+
+test("a date filter is dropped when its day has passed", async () => {
+  setFilters({ date: "2027-06-01" });
+  renderHome();
+  await screen.findByText("Maya Torres");
+  act(() => fakeApi.setNow(TEST_NOW + DAY));
+  await asksFor({});
 });
 
 test("a saved filter for a retired beach is dropped", async () => {

@@ -16,7 +16,7 @@ export function BeachPanel({ beach }: { beach: Beach }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const onlyThisBeach = { ...noFilters, beachId: beach.id };
-  const { items, loading, outdated, error } = useVendorGrid(onlyThisBeach);
+  const { items, loading, outdated, error, refresh } = useVendorGrid(onlyThisBeach);
 
   function showOnHome() {
     setFilters(onlyThisBeach);
@@ -37,7 +37,12 @@ export function BeachPanel({ beach }: { beach: Beach }) {
         <IconButton icon="x" label="Clear beach" onPress={() => setFilters({ beachId: null })} />
       </View>
       {error ? (
-        <FieldError message={errorMessage(error)} />
+        <View style={styles.failure}>
+          <View style={styles.grow}>
+            <FieldError message={errorMessage(error)} />
+          </View>
+          <Button compact variant="secondary" label="Retry" onPress={refresh} />
+        </View>
       ) : loading || outdated ? (
         <Skeleton height={VENDOR_HEIGHT} />
       ) : items.length === 0 ? (
@@ -97,6 +102,8 @@ const useStyles = makeStyles((palette) => ({
     marginRight: -space.sm,
   },
   titles: { flexShrink: 1 },
+  failure: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  grow: { flex: 1 },
   bleed: { marginHorizontal: -space.md },
   vendors: { gap: space.sm, paddingHorizontal: space.md },
   vendor: {
