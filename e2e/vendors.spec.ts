@@ -71,8 +71,14 @@ test("a new vendor goes from sign-up to being booked", async ({ demo, page, open
   await press(page, "Weekends", "radio");
   await press(page, "Continue");
 
-  const opened = page.context().waitForEvent("page");
+  // The first window is dropped, as by a pop-up blocker.
+  await page.evaluate(() => {
+    const { open } = window;
+    window.open = () => ((window.open = open), null);
+  });
   await press(page, "Connect payouts");
+  const opened = page.context().waitForEvent("page");
+  await press(page, "Nothing opened? Tap here");
   const processor = await opened;
   await processor.getByRole("button").click();
   await expect(processor.getByText("All done here")).toBeVisible();

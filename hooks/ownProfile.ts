@@ -47,8 +47,9 @@ export const useSetBlackout = () =>
 export const useConnectPayouts = () =>
   useWrite(
     async () => {
-      const { url } = await api("POST /vendors/me/payouts");
-      await openBrowserAsync(serverUrl(url));
+      const page = serverUrl((await api("POST /vendors/me/payouts")).url);
+      await openBrowserAsync(page);
+      return page;
     },
     { topics: ["vendors"] },
   );

@@ -21,7 +21,8 @@ function Retirement({ beach, onDone }: { beach: ManagedBeach; onDone: () => void
         label: "Retire",
         variant: "destructive",
         question: `Retire ${beach.name}?`,
-        effect: `It leaves the map and the lists of ${counted(beach.vendorCount, "vendor")}. Anyone left with no beach is hidden. Its bookings stand.`,
+        effect:
+          "It leaves the map and every vendor's list. Anyone left with no beach is hidden. Its bookings stand.",
         run: (reason) => change(["retire", reason]).then(onDone),
         done: "Beach retired",
       };

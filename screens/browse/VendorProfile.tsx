@@ -69,7 +69,7 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
             <EmptyState
               icon="user-x"
               title="This profile isn't available"
-              message="The vendor may have paused their profile, or the link may be wrong."
+              message="The vendor isn't taking bookings right now, or the link is wrong."
               action={{ label: "Go back", onPress: () => navigation.goBack() }}
             />
           ) : (

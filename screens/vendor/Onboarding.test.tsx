@@ -63,6 +63,12 @@ test("the step is in the address, so that a reload returns to it", async () => {
   expect(screen.getByText("Almost there")).toBeOnTheScreen();
 });
 
+test("parts that are already done are passed over", async () => {
+  renderAsVendor(Onboarding, { complete: false, missing: ["rate", "payouts"] });
+  await press("Skip for now");
+  expect(await screen.findByText("Get paid")).toBeOnTheScreen();
+});
+
 test("it starts from the server's profile, not from an older copy on the device", async () => {
   queryClient.setQueryData(["vendors", "me"], blankProfile);
   renderAsVendor(Onboarding, { ...blankProfile, missing: ["rate"] });

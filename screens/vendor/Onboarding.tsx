@@ -61,19 +61,13 @@ interface StepsProps {
 function Steps({ profile, addressed, show }: StepsProps) {
   // Fixed on arrival, or finishing a part would move on before the vendor does.
   const [firstMissing] = useState<Step>(profile.missing[0] ?? REVIEW);
-  const [reviewed, setReviewed] = useState(false);
   const part = addressed ?? firstMissing;
 
-  if (part === REVIEW) {
-    const reopen = (chosen: ProfilePart) => {
-      setReviewed(true);
-      show(chosen);
-    };
-    return <Review profile={profile} onOpen={reopen} />;
-  }
+  if (part === REVIEW) return <Review profile={profile} onOpen={show} />;
 
   const index = PROFILE_PARTS.indexOf(part);
   const previous = PROFILE_PARTS[index - 1];
+  const next = PROFILE_PARTS.slice(index + 1).find((later) => profile.missing.includes(later));
   const progress = `Step ${index + 1} of ${PROFILE_PARTS.length}`;
   const header = (
     <View style={styles.progress}>
@@ -89,14 +83,14 @@ function Steps({ profile, addressed, show }: StepsProps) {
       profile={profile}
       flow={{
         header,
-        onDone: () => show((!reviewed && PROFILE_PARTS[index + 1]) || REVIEW),
+        onDone: () => show(next ?? REVIEW),
         steps: { onBack: previous && (() => show(previous)) },
       }}
     />
   );
 }
 
-/** Opens at the first missing part, and ends on the checklist. Each step is saved on leaving it. */
+/** Goes through the missing parts, and ends on the checklist. Each step is saved on leaving it. */
 export function Onboarding({ navigation, route }: ScreenProps<"Onboarding">) {
   return (
     <WithOwnProfile>

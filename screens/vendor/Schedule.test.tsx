@@ -67,7 +67,7 @@ test("a blackout over a booking shows the conflict, which opens the booking", as
   await press("Days off", "tab");
   await press("Wednesday, June 9, has a booking", "checkbox");
   expect(screen.getByText("What's booked on Wed, Jun 9 still stands.")).toBeOnTheScreen();
-  await press(/Sam · on a day off/);
+  await press(/On a day off · Sam/);
   expect(currentRoute()).toEqual({ name: "BookingDetail", params: { bookingId: "b1" } });
 });
 

@@ -1,3 +1,5 @@
+import { openBrowserAsync } from "expo-web-browser";
+import { Platform } from "react-native";
 import { Button, Notice, Row, RowGroup } from "@/components/ui";
 import { useConnectPayouts } from "@/hooks/ownProfile";
 import { FormPage, type FormProps } from "./FormPage";
@@ -5,6 +7,8 @@ import { FormPage, type FormProps } from "./FormPage";
 export function PayoutsForm({ profile, flow }: FormProps) {
   const connect = useConnectPayouts();
   const { payoutsEnabled, payoutsStarted } = profile;
+  // A browser silently blocks a window that opens too long after the tap, as after a slow reply.
+  const maybeBlocked = Platform.OS === "web" && !payoutsEnabled && connect.data;
   const label = payoutsEnabled ? "Manage payout account" : "Connect payouts";
 
   return (
@@ -29,6 +33,14 @@ export function PayoutsForm({ profile, flow }: FormProps) {
         loading={connect.isPending}
         onPress={() => connect.mutate()}
       />
+      {maybeBlocked && (
+        <Button
+          compact
+          variant="plain"
+          label="Nothing opened? Tap here"
+          onPress={() => openBrowserAsync(maybeBlocked)}
+        />
+      )}
       <RowGroup>
         <Row
           icon="shield"

@@ -76,7 +76,9 @@ function ReviewCard({ review }: { review: Review }) {
       <View style={styles.row}>
         <Avatar name={authorName} url={review.authorAvatarUrl} size={40} />
         <View style={styles.grow}>
-          <Text variant="captionStrong">{authorName}</Text>
+          <Text variant="captionStrong" numberOfLines={1}>
+            {authorName}
+          </Text>
           <View style={styles.byline}>
             <Stars value={review.stars} size={13} />
             <Text variant="small" color="muted">

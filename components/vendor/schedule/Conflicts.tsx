@@ -3,7 +3,7 @@ import { Row, RowGroup, Section } from "@/components/ui";
 import type { Conflict } from "@/domain/wire/vendors";
 import { counted, whenLabel } from "@/domain/wording";
 
-const CAUSES = { blackout: "on a day off", hours: "outside your hours" };
+const CAUSES = { blackout: "On a day off", hours: "Outside your hours" };
 
 /** Bookings that the schedule no longer has room for. Draws nothing when there are none. */
 export function Conflicts({ conflicts }: { conflicts: Conflict[] }) {
@@ -20,7 +20,7 @@ export function Conflicts({ conflicts }: { conflicts: Conflict[] }) {
             key={bookingId}
             icon="alert-triangle"
             title={whenLabel(startAt)}
-            subtitle={`${surferName} · ${CAUSES[cause]}`}
+            subtitle={`${CAUSES[cause]} · ${surferName}`}
             onPress={() => navigation.navigate("BookingDetail", { bookingId })}
           />
         ))}

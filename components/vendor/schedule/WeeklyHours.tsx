@@ -25,7 +25,7 @@ const SHORTCUTS = [
   { label: "Weekends", rules: withHours([], [6, 0], [ALL_DAYLIGHT]) },
 ];
 
-export const HOURS_HINT = "Start from a shortcut, or tap a day. Times are San Diego's.";
+export const HOURS_HINT = "Tap a shortcut or a day. Times are San Diego's.";
 
 /** The week's grid, with shortcuts for a whole week. Every change is saved as it is made. */
 export function WeeklyHours({ profile }: { profile: OwnProfile }) {
