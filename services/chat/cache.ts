@@ -9,10 +9,8 @@ import {
   hasGap,
   type History,
   merge,
-  MOST_UNREAD,
-  reachBack,
+  MOST_TO_CATCH_UP,
   RECENT_MESSAGES,
-  rejoin,
 } from "./history";
 
 const SAVED_THREADS = 10;
@@ -44,20 +42,16 @@ export const threadQuery = (id: string) =>
   });
 
 /** An out-of-date thread will do: it can only make more messages seem unread. */
-const knownThread = async (id: string) =>
-  listedThread(id) ?? queryClient.query({ ...threadQuery(id), staleTime: "static" });
+async function knownReadSeq(id: string) {
+  const thread =
+    listedThread(id) ?? (await queryClient.query({ ...threadQuery(id), staleTime: "static" }));
+  return thread.readSeq;
+}
 
 export const historyQuery = (threadId: string) =>
   queryOptions({
     queryKey: historyKey(threadId),
-    queryFn: async () => {
-      const fetchMessages = fetcherFor(threadId);
-      const [recent, { readSeq }] = await Promise.all([
-        catchUp(() => held(threadId), fetchMessages),
-        knownThread(threadId),
-      ]);
-      return rejoin(await reachBack(recent, fetchMessages, readSeq), held(threadId));
-    },
+    queryFn: () => catchUp(() => held(threadId), fetcherFor(threadId), knownReadSeq(threadId)),
     meta: { persist: true },
   });
 
@@ -73,7 +67,7 @@ export function trimHistory(threadId: string) {
   const query = queryClient.getQueryCache().find({ queryKey: historyKey(threadId) });
   if (query?.isActive() || held(threadId).length <= RECENT_MESSAGES) return;
   const unread = listedThread(threadId)?.unreadCount ?? 0;
-  const kept = RECENT_MESSAGES + Math.min(unread, MOST_UNREAD);
+  const kept = Math.min(MOST_TO_CATCH_UP, RECENT_MESSAGES + unread);
   queryClient.setQueryData(historyKey(threadId), held(threadId).slice(-kept));
 }
 

@@ -8,10 +8,8 @@ export type History = Message[];
 export type FetchMessages = (query: { before?: number; limit: number }) => Promise<Message[]>;
 
 export const RECENT_MESSAGES = 30;
-/** After a longer absence, what was held is dropped, and scrolling up fetches it again. */
-const MOST_TO_CATCH_UP = 330;
-/** A thread with more unread than this opens at its newest message. */
-export const MOST_UNREAD = 500;
+/** Anything further back, held or unread, is fetched only by scrolling up to it. */
+export const MOST_TO_CATCH_UP = 500;
 /** Messages fetched above the first unread one, for context. */
 const LEAD_IN = 5;
 
@@ -29,43 +27,33 @@ export function wholeUpTo(held: History): number {
 
 export const hasGap = (held: History) => wholeUpTo(held) < (held.at(-1)?.seq ?? 0);
 
-/** Fetches the newest messages, and then any between those and what is held. */
+/**
+ * Fetches from the newest message back to the first unread one, and through what is held, whose
+ * picture links expire and whose text can be erased.
+ */
 export async function catchUp(
   getHeld: () => History,
   fetchMessages: FetchMessages,
+  readSeq: Promise<number> | number = Infinity,
 ): Promise<History> {
-  let fetched = merge([], await fetchMessages({ limit: RECENT_MESSAGES }));
-  for (;;) {
-    // Read anew each time, since live messages arrive meanwhile.
-    const held = getHeld();
-    const oldest = fetched[0]?.seq ?? 1;
-    const older = held.filter(({ seq }) => seq < oldest);
-    const missing = older.length === 0 ? 0 : oldest - 1 - wholeUpTo(older);
-    if (missing === 0) return merge(held, fetched);
-    if (fetched.length + missing > MOST_TO_CATCH_UP)
-      return merge(held.slice(older.length), fetched);
-    const page = await fetchMessages({ before: oldest, limit: Math.min(missing, MAX_PAGE_SIZE) });
-    if (page.length === 0) return fetched;
+  const held = getHeld();
+  const limit = Math.min(MAX_PAGE_SIZE, Math.max(RECENT_MESSAGES, held.length));
+  const [latest, lastRead] = await Promise.all([fetchMessages({ limit }), readSeq]);
+  let fetched = merge([], latest);
+
+  const newest = fetched.at(-1)?.seq ?? 0;
+  const firstUnread = Math.max(1, lastRead + 1 - LEAD_IN);
+  const wanted = held[0] ? [firstUnread, held[0].seq, wholeUpTo(held) + 1] : [firstUnread];
+  const from = Math.min(...wanted.filter((seq) => newest - seq < MOST_TO_CATCH_UP));
+  while (fetched[0] && fetched[0].seq > from) {
+    const before = fetched[0].seq;
+    const page = await fetchMessages({ before, limit: Math.min(before - from, MAX_PAGE_SIZE) });
+    if (page.length === 0) break;
     fetched = merge(fetched, page);
   }
-}
 
-/** Fetches older messages until the history holds everything after `readSeq`. */
-export async function reachBack(history: History, fetchMessages: FetchMessages, readSeq: number) {
-  if ((history.at(-1)?.seq ?? 0) - readSeq > MOST_UNREAD) return history;
-  while (history[0] && history[0].seq > readSeq + 1) {
-    const before = history[0].seq;
-    const limit = Math.min(before - (readSeq + 1) + LEAD_IN, MAX_PAGE_SIZE);
-    const page = await fetchMessages({ before, limit });
-    if (page.length === 0) break;
-    history = merge(history, page);
-  }
-  return history;
-}
-
-/** Adds what has come to be held since a history was fetched, but for a part too old to join it. */
-export function rejoin(fetched: History, held: History): History {
+  // Read anew, since live messages have arrived meanwhile. A part too old to join is dropped.
+  const all = merge(getHeld(), fetched);
   const oldest = fetched[0]?.seq ?? 1;
-  const all = merge(held, fetched);
   return wholeUpTo(all) < oldest ? all.filter(({ seq }) => seq >= oldest) : all;
 }
