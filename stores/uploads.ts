@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import type { MediaView } from "@/domain/wire/media";
 import type { PickedFile } from "@/services/pickMedia";
+import { askBeforeUnload } from "@/services/unload";
 import { fileProblem, uploadMedia } from "@/services/uploadMedia";
 import { ApiError, errorMessage } from "@/utils/errors";
 import { onSignOut } from "./session";
@@ -87,5 +88,12 @@ export function cancelUpload(id: number): void {
   find(id)?.abort?.abort();
   drop(id);
 }
+
+// Closing a browser's tab would end them, so it asks first.
+let stopAsking: (() => void) | undefined;
+useUploads.subscribe(({ all }) => {
+  stopAsking?.();
+  stopAsking = all.some(({ status }) => status !== "failed") ? askBeforeUnload() : undefined;
+});
 
 onSignOut(() => all().forEach(({ id }) => cancelUpload(id)));

@@ -1,13 +1,23 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { Button } from "@/components/ui";
 import type { MediaView } from "@/domain/wire/media";
 import { useUploadQueue } from "@/hooks/uploadQueue";
 import { endSession } from "@/stores/session";
 import { fakeMedia } from "@/testing/fakeMedia";
+import { press } from "@/testing/press";
 import { renderScreen } from "@/testing/render";
 import { ApiError } from "@/utils/errors";
 import { UploadList } from "./UploadList";
+
+const mockGuards = new Set();
+jest.mock("@/services/unload", () => ({
+  askBeforeUnload() {
+    const stop = () => mockGuards.delete(stop);
+    mockGuards.add(stop);
+    return stop;
+  },
+}));
 
 const attach = jest.fn(async (_media: MediaView) => {});
 const attached = () => attach.mock.calls.map(([media]) => media.mediaId);
@@ -21,9 +31,6 @@ function Uploader() {
     </>
   );
 }
-
-const press = (name: string) =>
-  act(async () => void fireEvent.press(screen.getByRole("button", { name })));
 
 /** The next upload reports 40% and then hangs until it is cancelled. */
 const stallNextUpload = () =>
@@ -105,4 +112,13 @@ test("a denied permission is explained, with a way to Settings", async () => {
   expect(screen.getByText("Allow access to your photos")).toBeOnTheScreen();
   await press("Open Settings");
   expect(openSettings).toHaveBeenCalled();
+});
+
+test("closing a browser's tab asks first, for as long as a file is on its way", async () => {
+  stallNextUpload();
+  fakeMedia.willPick("a.mp4");
+  await press("Add");
+  expect(mockGuards.size).toBe(1);
+  await press("Cancel a.mp4");
+  expect(mockGuards.size).toBe(0);
 });
