@@ -31,5 +31,7 @@ export function followScreens(navigation: NavigationContainerRef<StackRoutes>) {
   return () => {
     document.removeEventListener("focusin", remember);
     unsubscribe();
+    // The last screen's title, which can be a person's name, would stay over Sign in.
+    document.title = "Lineup";
   };
 }

@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState } from "react";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { Button, Field } from "@/components/ui";
 import { font } from "@/constants/type";
 import { DEMO_CODE } from "@/domain/demo";
@@ -18,6 +18,16 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const resend = useRequestCode();
   const demo = useHealth()?.mode === "demo";
   const failure = verify.error ?? resend.error;
+
+  // There is no navigator yet, so Android's Back would close the app.
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => back.remove();
+  }, [onBack]);
 
   function submit() {
     setIncomplete(code.length < CODE_LENGTH);
