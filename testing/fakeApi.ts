@@ -100,3 +100,5 @@ export const fakeApi = {
     Object.assign(globalThis, { fetch: fakeFetch });
   },
 };
+
+export const bodiesSentTo = (route: RouteKey) => fakeApi.callsTo(route).map((call) => call.body);

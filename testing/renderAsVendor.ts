@@ -1,7 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 import type { OwnProfile } from "@/domain/wire/vendors";
-import { fakeApi, type Call } from "./fakeApi";
+import type { Call } from "./fakeApi";
 import { renderScreen } from "./render";
 import { testOwnProfile } from "./vendorProfiles";
 
@@ -25,15 +24,3 @@ export function renderAsVendor<Props>(
   });
   return { ...view, change };
 }
-
-export async function press(name: string | RegExp, role = "button") {
-  const control = await screen.findByRole(role, { name });
-  // A handler's own promise is dropped: it may be waiting on a dialog that the test answers next.
-  await act(async () => void fireEvent.press(control));
-}
-
-export const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-export const bodiesSentTo = (route: Parameters<typeof fakeApi.callsTo>[0]) =>
-  fakeApi.callsTo(route).map((call) => call.body);

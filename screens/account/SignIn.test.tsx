@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { openBrowserAsync } from "expo-web-browser";
 import { TIMEOUT_MS } from "@/services/api";
@@ -6,13 +6,10 @@ import { useFilters } from "@/stores/filters";
 import { useSession } from "@/stores/session";
 import { fakeApi } from "@/testing/fakeApi";
 import { testUser } from "@/testing/people";
-import { press } from "@/testing/press";
+import { press, type } from "@/testing/press";
 import { Providers } from "@/testing/render";
 import { ApiError } from "@/utils/errors";
 import { SignIn } from "./SignIn";
-
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function renderSignIn(mode: "demo" | "live" = "live") {
   fakeApi.reply({

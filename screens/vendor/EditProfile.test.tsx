@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Button } from "@/components/ui";
-import { fakeApi, page } from "@/testing/fakeApi";
+import { bodiesSentTo, fakeApi, page } from "@/testing/fakeApi";
 import { fakeMedia } from "@/testing/fakeMedia";
-import { bodiesSentTo, press, renderAsVendor, type } from "@/testing/renderAsVendor";
+import { press, type } from "@/testing/press";
+import { renderAsVendor } from "@/testing/renderAsVendor";
 import { testItem } from "@/testing/vendorProfiles";
 import type { ScreenProps } from "@/types/routes";
 import { ApiError } from "@/utils/errors";

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { fakeApi } from "@/testing/fakeApi";
-import { press, renderAsVendor } from "@/testing/renderAsVendor";
+import { press } from "@/testing/press";
+import { renderAsVendor } from "@/testing/renderAsVendor";
 import { blankProfile } from "@/testing/vendorProfiles";
 import { MyProfile } from "./MyProfile";
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 import { queryClient } from "@/services/queryClient";
-import { fakeApi } from "@/testing/fakeApi";
-import { bodiesSentTo, press, renderAsVendor, type } from "@/testing/renderAsVendor";
+import { bodiesSentTo, fakeApi } from "@/testing/fakeApi";
+import { press, type } from "@/testing/press";
+import { renderAsVendor } from "@/testing/renderAsVendor";
 import { blankProfile } from "@/testing/vendorProfiles";
 import { Onboarding } from "./Onboarding";
 

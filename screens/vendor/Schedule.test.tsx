@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { fakeApi } from "@/testing/fakeApi";
-import { bodiesSentTo, press, renderAsVendor } from "@/testing/renderAsVendor";
+import { bodiesSentTo, fakeApi } from "@/testing/fakeApi";
+import { press } from "@/testing/press";
+import { renderAsVendor } from "@/testing/renderAsVendor";
 import { ApiError } from "@/utils/errors";
 import { Schedule } from "./Schedule";
 
