@@ -19,12 +19,12 @@ import { space } from "@/constants/theme";
 import { useAddressedView } from "@/hooks/addressedView";
 import { useApplicant } from "@/hooks/admin";
 import { useOnline } from "@/hooks/connection";
-import { useReport } from "@/hooks/reports";
 import { useMe } from "@/hooks/session";
 import { cachedVendorCard } from "@/hooks/vendorGrid";
 import { shareProfile, useVendorProfile } from "@/hooks/vendorProfile";
+import { report } from "@/stores/report";
 import type { ScreenProps } from "@/types/routes";
-import { ApiError } from "@/utils/errors";
+import { isNotFound } from "@/utils/errors";
 
 // How far the page scrolls before the name on the cover goes under the bar.
 const NAME_HIDDEN_AT = HERO_HEIGHT - 170;
@@ -35,7 +35,6 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
   const { vendorId } = route.params;
   const me = useMe();
   const online = useOnline();
-  const report = useReport();
   const { data: profile, error, refetch, isFetchedAfterMount } = useVendorProfile(vendorId);
   const applicant = useApplicant(vendorId, me.role === "admin");
   const [tab, setTab] = useAddressedView(PROFILE_TABS, "Portfolio");
@@ -57,7 +56,7 @@ export function VendorProfile({ navigation, route }: ScreenProps<"VendorProfile"
   }
 
   const vendor = profile ?? cachedVendorCard(vendorId);
-  const gone = error instanceof ApiError && error.status === 404;
+  const gone = isNotFound(error);
   const failure = error && <ErrorState error={error} onRetry={refetch} />;
 
   if (gone || (!vendor && failure)) {

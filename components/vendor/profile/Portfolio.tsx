@@ -4,10 +4,9 @@ import { MediaGrid } from "@/components/media/MediaGrid";
 import { MediaViewer } from "@/components/media/MediaViewer";
 import { EmptyState, Skeleton } from "@/components/ui";
 import type { PortfolioItem } from "@/domain/wire/vendors";
-import { useReport } from "@/hooks/reports";
+import { report } from "@/stores/report";
 
 export function Portfolio({ items, reportable }: { items: PortfolioItem[]; reportable: boolean }) {
-  const report = useReport();
   const [openAt, setOpenAt] = useState<number | null>(null);
   if (items.length === 0) return <EmptyState icon="image" title="No work to show yet" />;
   const reportItem = ({ id }: PortfolioItem) => report({ kind: "portfolio_item", refId: id });

@@ -16,10 +16,10 @@ import { size, space } from "@/constants/theme";
 import { ratingAverage } from "@/domain/people";
 import type { Review } from "@/domain/wire/vendors";
 import { counted, monthLabel } from "@/domain/wording";
-import { useReport } from "@/hooks/reports";
 import { useMe } from "@/hooks/session";
 import { useEraseReview, useReviews } from "@/hooks/vendorProfile";
 import { confirm } from "@/stores/dialog";
+import { report } from "@/stores/report";
 
 function Breakdown({ starCounts }: { starCounts: number[] }) {
   const rows = starCounts.map((count, index) => ({ stars: index + 1, count })).reverse();
@@ -60,7 +60,6 @@ function Breakdown({ starCounts }: { starCounts: number[] }) {
 function ReviewCard({ review }: { review: Review }) {
   const { id, authorName, comment, mine } = review;
   const { role } = useMe();
-  const report = useReport();
   const erase = useEraseReview();
   const askToErase = () =>
     confirm({

@@ -1,3 +1,0 @@
-import { report } from "@/stores/report";
-
-export const useReport = () => report;
