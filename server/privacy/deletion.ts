@@ -3,6 +3,7 @@ import { endOpenRequests, hasUnfinishedBusiness, lockVendorsOf } from "@/server/
 import { settle } from "@/server/bookings/settle";
 import { eraseChats } from "@/server/chat/erase";
 import { transact, type Tx } from "@/server/context";
+import { installation } from "@/server/db/schema/system";
 import { done, type Handlers } from "@/server/http/handler";
 import { conflict } from "@/server/http/refusals";
 import { userRoom } from "@/server/live/sockets";
@@ -13,6 +14,8 @@ import { eraseSurfer, eraseUser, eraseVendor } from "./erase";
 /** Gives the releases that are to be made after the commit. A refusal undoes everything. */
 async function deleteAccount(tx: Tx, id: string, eraseReviews: boolean) {
   const user = await lockUser(tx, id);
+  // Admins leave one at a time, so that the last two can't each count on the other.
+  if (user.role === "admin") await tx.db.select().from(installation).for("update");
   const admins = await adminIds(tx.db);
   if (user.role === "admin" && admins.length === 1) {
     throw conflict("last_admin", "You are the only admin. Add another before you leave.");

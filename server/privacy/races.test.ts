@@ -1,5 +1,7 @@
+import { eq } from "drizzle-orm";
 import { beforeEach, expect, test } from "vitest";
 import { completedSession, disputedSession, say } from "@/server/admin/testing/scenes";
+import { users } from "@/server/db/schema/users";
 import { dumpTables } from "@/server/testing/dump";
 import { book, holdFor, newVendor } from "@/server/testing/market";
 import { sharedTestServer, TEST_START } from "@/server/testing/server";
@@ -131,4 +133,19 @@ test("a message that was waiting its turn as its sender left is not stored", asy
     status: 404,
   });
   expect(await everything()).not.toContain("Potoroo");
+});
+
+test("of the last two admins leaving together, one stays", async () => {
+  let staying = await server.admin();
+  for (let round = 0; round < ROUNDS; round++) {
+    const other = await server.signIn();
+    await server.ctx.db.update(users).set({ role: "admin" }).where(eq(users.id, other.id));
+    const statuses = await race(
+      round,
+      () => leave(staying),
+      () => leave(other),
+    );
+    expect(statuses.toSorted()).toEqual([200, 409]);
+    if (statuses[0] === 200) staying = other;
+  }
 });
