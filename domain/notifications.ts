@@ -1,5 +1,4 @@
-export const NOTIFY_GROUPS = ["bookings", "reminders", "messages", "reviews"] as const;
-export type NotifyGroup = (typeof NOTIFY_GROUPS)[number];
+export type NotifyGroup = "bookings" | "reminders" | "messages" | "reviews";
 
 /** The list always fills. A group's toggle decides alerts and email; `email` decides email alone. */
 export type NotifyToggles = Record<NotifyGroup | "email", boolean>;

@@ -5,7 +5,7 @@ import { emailProblem, normalEmail } from "@/domain/text";
 import { Done, Id, Instant, obeying, Person, requiredText } from "./common";
 import type { RouteTable } from "./route";
 
-export const Email = z.string().superRefine(obeying(emailProblem)).transform(normalEmail);
+const Email = z.string().superRefine(obeying(emailProblem)).transform(normalEmail);
 
 const Toggles = z.object({
   bookings: z.boolean(),

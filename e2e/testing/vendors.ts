@@ -16,7 +16,7 @@ export async function uploadPicture(user, colour = undefined) {
 }
 
 /** Takes a signed-in vendor through all of onboarding but the payouts, by the public API. */
-export async function fillProfile(vendor, { rules = everyDay(), ...profile } = {}) {
+async function fillProfile(vendor, { rules = everyDay(), ...profile } = {}) {
   const { beachIds = [(await beachNamed(vendor)).id] } = profile;
   await vendor.patch("/vendors/me", {
     type: "instructor",

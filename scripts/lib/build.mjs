@@ -60,7 +60,7 @@ async function bundleWebApp() {
 export const buildServer = () =>
   keepFresh("dist/server", fingerprint(SERVER), () => step("Building the server", bundleServer));
 
-export const buildWebApp = () =>
+const buildWebApp = () =>
   keepFresh("dist/web", fingerprint(APP), () => step("Building the web app", bundleWebApp));
 
 export async function buildAll() {

@@ -20,7 +20,7 @@ const openBeaches = prepared((db) =>
     .prepare("open_beaches"),
 );
 
-export const findBeach = prepared((db) =>
+const findBeach = prepared((db) =>
   db
     .select({ name, lat, lng })
     .from(beaches)

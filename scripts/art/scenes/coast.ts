@@ -11,7 +11,7 @@ import { gulls } from "../sky";
 import { place, shape, type Markup, type Placement, type Sheet } from "../svg";
 
 /** A surfer on foot, board under one arm. */
-export function carrier(sheet: Sheet, placement: Placement, pose: Pose = poses.walk): Markup {
+function carrier(sheet: Sheet, placement: Placement, pose: Pose = poses.walk): Markup {
   const board = boardFromAbove(
     sheet,
     sheet.random.pick(["log", "short"] as const),

@@ -16,7 +16,7 @@ const AWKWARD_TEXT = [
 ];
 
 /** JSON text, so that it can hold what JSON.stringify would not write. */
-export const JSON_VALUES = [
+const JSON_VALUES = [
   ...AWKWARD_TEXT.map((text) => JSON.stringify(text)),
   ...['""', '"\\ud800"', '"\\udfff tail"', '"12"'],
   ...["-1", "0.5", "2147483648", "9007199254740991", "1e308", "1e999", "-1e999"],

@@ -1,4 +1,4 @@
-// Redraws the app's icons from the mark: npx tsx assets/drawIcons.ts
+// `npm run icons` draws the app's icons from the mark.
 import sharp from "sharp";
 import { mark } from "@/constants/mark";
 import { palettes } from "@/constants/theme";
