@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { focusManager, useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 import type { Message, Thread } from "@/domain/wire/chat";
 import { api } from "@/services/api";
 import {
@@ -32,7 +32,7 @@ export function useThread(id: string) {
 
 /** A thread's stored messages, oldest first, and then those still in the outbox. */
 export function useMessages(threadId: string) {
-  const { data, error, refetch } = useQuery(historyQuery(threadId));
+  const { data, error, refetch, isSuccess, isFetching } = useQuery(historyQuery(threadId));
   const older = useMutation({ mutationFn: () => fetchOlder(threadId) });
   const queued = useChat((chat) => chat.outgoing).filter((one) => one.threadId === threadId);
   const stored = data ?? NONE;
@@ -46,6 +46,8 @@ export function useMessages(threadId: string) {
   return {
     stored,
     outgoing: queued.filter((one) => !isStored(one)),
+    /** The server has answered, so these are more than what was saved. */
+    caughtUp: isSuccess && !isFetching,
     loading: !data && !error,
     error: data ? null : error,
     refetch,
@@ -57,6 +59,18 @@ export function useMessages(threadId: string) {
   };
 }
 export type Messages = ReturnType<typeof useMessages>;
+
+/** The first message that was waiting when the thread was opened, if the held ones reach back to it. */
+export function useFirstUnread({ peer, readSeq }: Thread, { stored, caughtUp }: Messages) {
+  const [readBefore] = useState(readSeq);
+  // What comes after catching up arrives in front of the reader.
+  const [lastWaiting, setLastWaiting] = useState(Infinity);
+  if (caughtUp && lastWaiting === Infinity) setLastWaiting(stored.at(-1)?.seq ?? 0);
+
+  const first = stored.find(({ seq, senderId }) => senderId === peer.id && seq > readBefore);
+  if (!first || first.seq > lastWaiting) return undefined;
+  return first !== stored[0] || first.seq === readBefore + 1 ? first : undefined;
+}
 
 const onFocusChange = (listener: () => void) => focusManager.subscribe(listener);
 

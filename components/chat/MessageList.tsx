@@ -2,17 +2,16 @@ import { useImperativeHandle, useRef, useState, type Ref } from "react";
 import { FlatList, Platform, StyleSheet, View } from "react-native";
 import { Button, Spinner } from "@/components/ui";
 import { space } from "@/constants/theme";
-import type { Thread } from "@/domain/wire/chat";
+import type { Message, Thread } from "@/domain/wire/chat";
 import { useToday } from "@/hooks/clock";
 import { type Messages, useReading } from "@/hooks/thread";
 import { wholeUpTo } from "@/services/chat/history";
-import { serverNow } from "@/services/serverClock";
 import { useChat } from "@/stores/chat";
 import { dayHeading } from "@/utils/chatWords";
 import { Bubble } from "./Bubble";
 import { LatestPill, Separator, TypingDots } from "./ListMarks";
 import { MessageOptions } from "./MessageOptions";
-import { firstUnreadIn, type MessageRow, toRows } from "./rows";
+import { type MessageRow, toRows } from "./rows";
 import { scrollKeys } from "./scrollKeys";
 import { ThreadPictures } from "./ThreadPictures";
 import { useOpeningAt, useThreadScroll } from "./useThreadScroll";
@@ -24,6 +23,7 @@ export interface MessageListHandle {
 interface Props {
   thread: Thread;
   messages: Messages;
+  firstUnread?: Message;
   ref: Ref<MessageListHandle>;
 }
 
@@ -31,16 +31,11 @@ interface Props {
  * Drawn upside down, so that older pages and the keyboard move nothing. For the same reason,
  * what arrives while the reader is scrolled away is held back until they return.
  */
-export function MessageList({ thread, messages, ref }: Props) {
+export function MessageList({ thread, messages, firstUnread, ref }: Props) {
   const { stored, outgoing } = messages;
   const { peer } = thread;
   const today = useToday();
   const typing = useChat((chat) => !!chat.typing[thread.id]) && !thread.closed;
-  const [opened] = useState(() => ({
-    readSeq: thread.readSeq,
-    lastSeq: stored.at(-1)?.seq ?? 0,
-    at: serverNow(),
-  }));
   const [optionsFor, setOptionsFor] = useState<string>();
   const [pictureOpen, setPictureOpen] = useState<string>();
   const scroll = useThreadScroll({ seq: stored.at(-1)?.seq ?? 0, typing });
@@ -53,7 +48,6 @@ export function MessageList({ thread, messages, ref }: Props) {
   const shown = stored.filter(
     ({ seq, senderId }) => !leftAt || seq <= leftAt.seq || senderId !== peer.id,
   );
-  const firstUnread = firstUnreadIn(shown, peer.id, opened);
   const rows = toRows({
     thread,
     stored: shown,

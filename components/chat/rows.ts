@@ -81,16 +81,3 @@ export function toRows({ thread, stored, outgoing, firstUnreadId }: Sources): Me
     };
   });
 }
-
-/** The first message that was waiting when the thread was opened, if the held ones reach back to it. */
-export function firstUnreadIn(
-  held: Message[],
-  peerId: string,
-  opened: { readSeq: number; lastSeq: number; at: number },
-) {
-  const first = held.find(({ seq, senderId }) => senderId === peerId && seq > opened.readSeq);
-  // `lastSeq` may be stale, and just after a launch `at` is still by the phone's own clock.
-  if (!first || (first.seq > opened.lastSeq && Date.parse(first.sentAt) > opened.at))
-    return undefined;
-  return first !== held[0] || first.seq === opened.readSeq + 1 ? first : undefined;
-}

@@ -2,10 +2,13 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { FlatList } from "react-native";
+import { HOUR, iso } from "@/domain/time";
 import { useLiveChat } from "@/hooks/chat";
+import { historyQuery } from "@/services/chat/cache";
+import { queryClient } from "@/services/queryClient";
 import { testBooking } from "@/testing/bookings";
 import { testMessage, testThread } from "@/testing/chats";
-import { fakeApi, page } from "@/testing/fakeApi";
+import { fakeApi, page, TEST_NOW } from "@/testing/fakeApi";
 import { testMedia } from "@/testing/fakeMedia";
 import { fakeSocket } from "@/testing/fakeSocket";
 import { press } from "@/testing/press";
@@ -158,6 +161,19 @@ it("opened by a link, reaches back to the first unread message", async () => {
   await screen.findByText("Unread");
   const { data } = screen.UNSAFE_getByType(FlatList).props;
   expect(data.find((row) => row.firstUnread).body).toBe("Wave 21");
+});
+
+it("marks where the unread begin after a saved history, whatever the phone's clock says", async () => {
+  queryClient.setQueryData(historyQuery("t1").queryKey, [testMessage(1, "Hello")]);
+  await open({ later: [testMessage(2, "Still on?", { sentAt: iso(TEST_NOW + HOUR) })] });
+  expect(await screen.findByText("Unread")).toBeOnTheScreen();
+});
+
+it("does not call a message unread that arrives in front of the reader", async () => {
+  await open();
+  await receive("message:new", testMessage(2, "Still on?"));
+  await screen.findByText("Still on?");
+  expect(screen.queryByText("Unread")).toBeNull();
 });
 
 it("offers the way back from someone else's chat", async () => {

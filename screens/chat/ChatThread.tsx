@@ -11,9 +11,9 @@ import { space } from "@/constants/theme";
 import type { Thread } from "@/domain/wire/chat";
 import { useBarInsets } from "@/hooks/layout";
 import { makeStyles } from "@/hooks/theme";
-import { type Messages, useMessages, useThread } from "@/hooks/thread";
+import { type Messages, useFirstUnread, useMessages, useThread } from "@/hooks/thread";
 import type { ScreenProps } from "@/types/routes";
-import { ApiError } from "@/utils/errors";
+import { isNotFound } from "@/utils/errors";
 
 export function ChatThread({ route, navigation }: ScreenProps<"ChatThread">) {
   const { threadId } = route.params;
@@ -22,7 +22,7 @@ export function ChatThread({ route, navigation }: ScreenProps<"ChatThread">) {
   if (thread) return <Conversation key={threadId} thread={thread} messages={messages} />;
   return (
     <Page>
-      {error instanceof ApiError && error.status === 404 ? (
+      {isNotFound(error) ? (
         <EmptyState
           icon="search"
           title="Chat not found"
@@ -47,6 +47,7 @@ function Conversation({ thread, messages }: Props) {
   const styles = useStyles();
   const bars = useBarInsets();
   const list = useRef<MessageListHandle>(null);
+  const firstUnread = useFirstUnread(thread, messages);
 
   return (
     <KeyboardAvoidingView
@@ -59,7 +60,7 @@ function Conversation({ thread, messages }: Props) {
       <ThreadHeader thread={thread} />
       <PinnedBooking thread={thread} />
       {messages.stored.length + messages.outgoing.length > 0 ? (
-        <MessageList ref={list} thread={thread} messages={messages} />
+        <MessageList ref={list} thread={thread} messages={messages} firstUnread={firstUnread} />
       ) : (
         <ScrollView contentContainerStyle={styles.blank}>
           <NoMessages thread={thread} messages={messages} />
