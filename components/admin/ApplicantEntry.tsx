@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { Avatar, Text } from "@/components/ui";
-import { SECTIONS } from "@/components/vendor/sections";
 import { shortDollars } from "@/domain/money";
 import { TYPE_LABELS } from "@/domain/people";
 import type { Applicant } from "@/domain/wire/admin";
@@ -9,7 +8,7 @@ import { Entry } from "./Entry";
 
 export function ApplicantEntry({ item: vendor }: { item: Applicant }) {
   const navigation = useNavigation();
-  const { displayName, type, hourlyRateCents, missing, rejectReason } = vendor;
+  const { displayName, type, hourlyRateCents, rejectReason } = vendor;
   const facts = [
     type && TYPE_LABELS[type],
     hourlyRateCents > 0 && `${shortDollars(hourlyRateCents)}/h`,
@@ -24,11 +23,6 @@ export function ApplicantEntry({ item: vendor }: { item: Applicant }) {
     >
       <Standing vendor={vendor} />
       {rejectReason ? <Text variant="caption">Reason: {rejectReason}</Text> : null}
-      {missing.length > 0 && (
-        <Text variant="caption" color="muted">
-          Still missing: {missing.map((part) => SECTIONS[part].lack).join(", ")}
-        </Text>
-      )}
       <Decisions vendor={vendor} />
     </Entry>
   );

@@ -1,4 +1,5 @@
-import { Badge, type BadgeTone } from "@/components/ui";
+import { Badge, type BadgeTone, Text } from "@/components/ui";
+import { SECTIONS } from "@/components/vendor/sections";
 import { type Decision, decisionsFor } from "@/domain/approval";
 import type { Applicant } from "@/domain/wire/admin";
 import { dayLabel } from "@/domain/wording";
@@ -44,7 +45,16 @@ function standing({ approval, visible, appliedAt }: Applicant): { label: string;
     : { label: "Accepted, but hidden", tone: "neutral" };
 }
 
-export const Standing = ({ vendor }: { vendor: Applicant }) => <Badge {...standing(vendor)} />;
+export const Standing = ({ vendor }: { vendor: Applicant }) => (
+  <>
+    <Badge {...standing(vendor)} />
+    {vendor.missing.length > 0 && (
+      <Text variant="caption" color="muted">
+        Still missing: {vendor.missing.map((part) => SECTIONS[part].lack).join(", ")}
+      </Text>
+    )}
+  </>
+);
 
 /** What an admin may decide about a vendor now. */
 export function Decisions({ vendor: { id, displayName, approval } }: { vendor: Applicant }) {

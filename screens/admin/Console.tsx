@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 import { PARTS } from "@/components/admin/parts";
 import { ZoneNote } from "@/components/booking/ZoneNote";
 import { Chip, ChipRow, OfflineNotice, PagedList, SearchField } from "@/components/ui";
@@ -66,6 +67,7 @@ export function Console() {
             label={waiting ? `${name} (${waiting})` : name}
             selected={name === shown}
             onPress={() => show(name)}
+            style={styles.chip}
           />
         );
       })}
@@ -73,3 +75,6 @@ export function Console() {
   );
   return <PartList name={shown} chips={chips} />;
 }
+
+// At most four to a row, so that the queues have the first to themselves.
+const styles = StyleSheet.create({ chip: { minWidth: "20%" } });
