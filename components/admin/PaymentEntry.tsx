@@ -29,7 +29,6 @@ export function PaymentEntry({ item: payment }: { item: StuckPayment }) {
 
   return (
     <Entry
-      icon="credit-card"
       title={`${MOVE_LABELS[payment.kind]} of ${dollars(payment.amountCents)}`}
       subtitle={`${surfer.displayName} with ${vendor.displayName}\nSince ${whenLabel(payment.createdAt)}`}
       onPress={
@@ -42,7 +41,7 @@ export function PaymentEntry({ item: payment }: { item: StuckPayment }) {
         message={payment.lastError ?? "The processor has not said whether this went through."}
       />
       <Text variant="caption" color="muted">
-        Next automatic try: {whenLabel(payment.nextTryAt)}
+        Next try: {whenLabel(payment.nextTryAt)}
       </Text>
       <Actions
         actions={[
