@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { dateOf, MINUTE } from "@/domain/time";
 import { onClockJump, serverNow } from "@/services/serverClock";
@@ -6,7 +7,8 @@ import { onClockJump, serverNow } from "@/services/serverClock";
 export function useServerNow(everyMs = 1000) {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const tick = () => setNow(serverNow());
+    // The server's time reaches React the way that its data does, which tests can wrap in act().
+    const tick = notifyManager.batchCalls(() => setNow(serverNow()));
     const timer = setInterval(tick, everyMs);
     const unsubscribe = onClockJump(tick);
     // The clock may have jumped since the first render.

@@ -60,7 +60,11 @@ function outcome(booking: BookingDetail, viewer: Viewer): string | false {
     if (happened("vendor_left")) return "The vendor is no longer available.";
     return `${viewer === "vendor" ? "You" : booking.vendor.displayName} declined this request.`;
   }
-  if (status === "disputed") return "Lineup is looking into it, and the payout is on hold.";
+  if (status === "disputed") {
+    return viewer === "admin"
+      ? "The payout is on hold until you decide."
+      : "Lineup is looking into it, and the payout is on hold.";
+  }
   if (status === "refunded") return "Lineup upheld the dispute.";
   if (happened("dismissed")) return "Lineup closed the dispute without a refund.";
   return status === "completed" && neverStarted && "This session was never marked as started.";

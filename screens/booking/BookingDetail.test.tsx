@@ -55,6 +55,13 @@ it("shows a vendor their payout, and no button that the server did not offer", a
   expect(screen.queryByRole("button", { name: /Accept|Decline|Cancel/ })).toBeNull();
 });
 
+it("leads from a late cancellation to moving the session", async () => {
+  const { currentRoute } = open({ actions: ["cancel", "reschedule"], refundOnCancelCents: 6600 });
+  await press(/Cancel session/);
+  await press("Move it instead");
+  expect(currentRoute()).toEqual({ name: "MoveSession", params: { bookingId: "b1" } });
+});
+
 it("cancels only for the refund that it stated, and states a changed one", async () => {
   const CANCEL = "POST /bookings/:id/cancel";
   open({ actions: ["cancel"], refundOnCancelCents: 13200 });
