@@ -131,6 +131,20 @@ test("a phone in Tokyo books on San Diego's clock", async ({ demo, openAs }) => 
   expect((await surfer.get("/bookings")).items[0].startAt).toBe("2027-03-14T20:00:00.000Z");
 });
 
+test("arrow keys pick a day, and the focus returns from the sheet", async ({ demo, openAs }) => {
+  const vendor = await visibleVendor(demo);
+  const page = await openAs(await demo.newSurfer(), bookPath(vendor, "2027-03-04"));
+  await button(page, "Next month").focus();
+  for (const key of ["Tab", "ArrowDown", "ArrowRight", "Space"]) await page.keyboard.press(key);
+  await expect(page.getByTestId("day-2027-03-12")).toBeChecked();
+
+  await startChip(page, "9:00 AM").press("Enter");
+  await button(page, "Pay").press("Enter");
+  await expect(payNow(page)).toBeEnabled();
+  await page.keyboard.press("Escape");
+  await expect(button(page, "Pay")).toBeFocused();
+});
+
 test("instant book confirms at payment, in the golden hour", async ({ demo, openAs }) => {
   const vendor = await visibleVendor(demo, { type: "photographer", autoAccept: true });
   const page = await openAs(await demo.newSurfer(), bookPath(vendor, "2027-03-04"));

@@ -100,6 +100,8 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: radius.card,
     backgroundColor: palette.shore,
     overflow: "hidden",
+    // The picture would cover a focus ring at the edge.
+    outlineOffset: 3,
   },
   tall: { aspectRatio: 0.64 },
   head: {

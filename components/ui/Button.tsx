@@ -4,6 +4,7 @@ import { disabledOpacity, radius, size, space } from "@/constants/theme";
 import { useOnline } from "@/hooks/connection";
 import { usePalette } from "@/hooks/theme";
 import { Icon, type IconName } from "./Icon";
+import { useKeptFocus } from "./keys";
 import { driver } from "./motion";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
@@ -45,6 +46,7 @@ export function Button({
 }: Props) {
   const palette = usePalette();
   const online = useOnline();
+  const ref = useKeptFocus(loading);
   const [scale] = useState(() => new Animated.Value(1));
   const springTo = (toValue: number) =>
     Animated.spring(scale, { toValue, speed: 40, ...driver }).start();
@@ -54,6 +56,7 @@ export function Button({
   return (
     <Animated.View style={[{ transform: [{ scale }] }, style]}>
       <Pressable
+        ref={ref}
         role="button"
         aria-label={spokenLabel}
         aria-busy={loading}

@@ -82,7 +82,12 @@ export function ChipRow({ label, wrap = false, children }: RowProps) {
 }
 
 const useStyles = makeStyles((palette) => ({
-  target: { minHeight: size.target, maxWidth: "100%", justifyContent: "center" },
+  target: {
+    minHeight: size.target,
+    maxWidth: "100%",
+    justifyContent: "center",
+    borderRadius: radius.full,
+  },
   pill: {
     minHeight: 36,
     minWidth: size.target,

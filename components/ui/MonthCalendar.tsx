@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { radius, size, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
 import { IconButton } from "./IconButton";
+import { skippedByTab } from "./keys";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
@@ -55,20 +56,27 @@ export function MonthCalendar({
 
   const chosenInk = crossOut ? "page" : "onGold";
 
+  const isClosed = (date: string) => date < min || date > max || Boolean(isDisabled?.(date));
+  const several = Array.isArray(selected);
+  // Tab stops at the chosen day alone, and the arrow keys reach the rest.
+  const hasTabStop =
+    typeof selected === "string" && monthOf(selected) === month && !isClosed(selected);
+
   function renderDay(day: DateTime) {
     const date = day.toFormat("yyyy-MM-dd");
     if (monthOf(date) !== month) return <View key={date} style={styles.cell} />;
-    const disabled = date < min || date > max || Boolean(isDisabled?.(date));
+    const disabled = isClosed(date);
     const marked = Boolean(isMarked?.(date));
     const chosen = typeof selected === "string" ? selected === date : !!selected?.includes(date);
     return (
       <Tap
         key={date}
         testID={`day-${date}`}
-        role={Array.isArray(selected) ? "checkbox" : "radio"}
+        role={several ? "checkbox" : "radio"}
         aria-checked={chosen}
         aria-label={day.toFormat("cccc, LLLL d") + (marked ? `, ${markLabel}` : "")}
         disabled={disabled}
+        {...(hasTabStop && !chosen && skippedByTab)}
         onPress={() => onSelect(date)}
         style={styles.cell}
       >
@@ -118,11 +126,13 @@ export function MonthCalendar({
           </Text>
         ))}
       </View>
-      {weeksOf(month).map((week, index) => (
-        <View key={index} style={styles.row}>
-          {week.map(renderDay)}
-        </View>
-      ))}
+      <View role={several ? "group" : "radiogroup"} aria-label="Days">
+        {weeksOf(month).map((week, index) => (
+          <View key={index} style={styles.row}>
+            {week.map(renderDay)}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -131,7 +141,13 @@ const useStyles = makeStyles((palette) => ({
   row: { flexDirection: "row", alignItems: "center" },
   grow: { flex: 1 },
   weekdays: { paddingVertical: space.xs },
-  cell: { flex: 1, height: size.target, alignItems: "center", justifyContent: "center" },
+  cell: {
+    flex: 1,
+    height: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.full,
+  },
   disc: {
     width: "92%",
     maxWidth: 38,

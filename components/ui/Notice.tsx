@@ -36,7 +36,7 @@ export function Notice({ message, title, tone = "info", icon, children }: Props)
         <Text variant="caption" color={tone === "error" && !title ? "error" : "text"}>
           {message}
         </Text>
-        {children}
+        {children ? <View style={styles.more}>{children}</View> : null}
       </View>
     </View>
   );
@@ -50,5 +50,6 @@ export function OfflineNotice({ to }: { to: string }) {
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", gap: 10, padding: 12, borderRadius: radius.card },
   icon: { marginTop: 1 },
+  more: { marginTop: space.xs, gap: space.xs },
   words: { flex: 1, gap: space.xs },
 });

@@ -105,6 +105,9 @@ const useStyles = makeStyles((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
+    borderRadius: radius.card,
+    // The card would clip a focus ring that lay outside the row.
+    outlineOffset: -2,
   },
   disc: {
     width: 36,

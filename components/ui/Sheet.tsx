@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { Animated, Easing, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space } from "@/constants/theme";
+import { useOnLeave } from "@/hooks/leaving";
 import { makeStyles } from "@/hooks/theme";
 import { Backdrop } from "./Backdrop";
 import { IconButton } from "./IconButton";
@@ -22,6 +23,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props) {
   const styles = useStyles();
   const safe = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(0));
+  useOnLeave(() => visible && onClose());
 
   useEffect(() => {
     if (!visible) return;
