@@ -44,7 +44,7 @@ export function Stage({ items, item, onIndex, onClose, actions }: Props) {
     onClose,
     onTap: () => setBarsShown((shown) => !shown),
   });
-  const withArrows = Platform.OS === "web" && stage.width > size.column && barsShown;
+  const withArrows = Platform.OS === "web" && stage.width > size.column && count > 1 && barsShown;
 
   return (
     <GestureHandlerRootView
