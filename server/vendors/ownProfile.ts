@@ -121,7 +121,7 @@ export const ownProfileHandlers: Handlers = {
           `Your application is ${approval}, so it can't be sent again.`,
         );
       }
-      tx.changed(await adminIds(tx.db), "admin");
+      tx.changed(await adminIds(tx.db), "admin", "vendors");
       return { approval: "pending", rejectReason: null, appliedAt: tx.now };
     }),
 };
