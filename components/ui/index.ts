@@ -9,6 +9,7 @@ export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { MonthCalendar } from "./MonthCalendar";
 export { Notice, OfflineNotice } from "./Notice";
+export { NotLoaded } from "./NotLoaded";
 export { FixedPage, Page } from "./Page";
 export { PagedList } from "./PagedList";
 export { ProgressBar } from "./ProgressBar";

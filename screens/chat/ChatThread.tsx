@@ -5,7 +5,7 @@ import { Composer } from "@/components/chat/Composer";
 import { MessageList, type MessageListHandle } from "@/components/chat/MessageList";
 import { PinnedBooking } from "@/components/chat/PinnedBooking";
 import { ThreadHeader } from "@/components/chat/ThreadHeader";
-import { EmptyState, ErrorState, Page, SkeletonRows } from "@/components/ui";
+import { EmptyState, ErrorState, NotLoaded, SkeletonRows } from "@/components/ui";
 import { KeyboardAvoidingView } from "@/components/ui/keyboard";
 import { space } from "@/constants/theme";
 import type { Thread } from "@/domain/wire/chat";
@@ -13,29 +13,13 @@ import { useBarInsets } from "@/hooks/layout";
 import { makeStyles } from "@/hooks/theme";
 import { type Messages, useFirstUnread, useMessages, useThread } from "@/hooks/thread";
 import type { ScreenProps } from "@/types/routes";
-import { isNotFound } from "@/utils/errors";
 
-export function ChatThread({ route, navigation }: ScreenProps<"ChatThread">) {
+export function ChatThread({ route }: ScreenProps<"ChatThread">) {
   const { threadId } = route.params;
   const { thread, error, refetch } = useThread(threadId);
   const messages = useMessages(threadId);
   if (thread) return <Conversation key={threadId} thread={thread} messages={messages} />;
-  return (
-    <Page>
-      {isNotFound(error) ? (
-        <EmptyState
-          icon="search"
-          title="Chat not found"
-          message="It may belong to another account."
-          action={{ label: "Go back", onPress: navigation.goBack }}
-        />
-      ) : error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <SkeletonRows />
-      )}
-    </Page>
-  );
+  return <NotLoaded subject="Chat" error={error} onRetry={refetch} />;
 }
 
 interface Props {
