@@ -123,12 +123,16 @@ test("after a hold runs out, a new price needs a new tap", async ({ demo, till }
 test("a card added on the processor's page is chosen on return", async ({ till: { page } }) => {
   const opened = page.context().waitForEvent("page");
   await button(page, "Add card").click();
-  const hosted = await opened;
+  await (await opened).close();
+  const reopened = page.context().waitForEvent("page");
+  await button(page, "Nothing opened? Tap here").click();
+  const hosted = await reopened;
   await button(hosted, "Add a demo card").click();
   await expect(hosted.getByText("All done here")).toBeVisible();
   await hosted.close();
 
   await expect(page.getByRole("radio", { name: /^Added card ending/ })).toBeChecked();
+  await expect(page.getByText("Nothing opened?")).toHaveCount(0);
 });
 
 test("offline, Pay is disabled with its reason", async ({ till: { page } }) => {

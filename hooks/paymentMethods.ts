@@ -26,18 +26,21 @@ export function usePaymentMethods() {
 
   const add = useWrite(
     async () => {
-      const { url } = await api("POST /payments/methods");
+      const page = serverUrl((await api("POST /payments/methods")).url);
       setKnownBeforeAdding(methods?.map(({ token }) => token) ?? []);
       setPicked(undefined);
-      await openBrowserAsync(serverUrl(url));
+      await openBrowserAsync(page);
       await query.refetch();
+      return page;
     },
     { inlineError: true },
   );
 
   const chosen =
     methods?.find(({ token }) => token === picked) ?? newAmong(methods) ?? methods?.[0];
-  return { query, chosen, choose: setPicked, add };
+  /** The processor's page, from when it is opened until its card arrives. */
+  const awaitedPage = newAmong(methods) ? undefined : add.data;
+  return { query, chosen, choose: setPicked, add, awaitedPage };
 }
 
 export type PaymentMethods = ReturnType<typeof usePaymentMethods>;

@@ -1,4 +1,6 @@
+import { openBrowserAsync } from "expo-web-browser";
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { Button, Notice, OfflineNotice, Text } from "@/components/ui";
 import { dollars } from "@/domain/money";
 import type { Checkout } from "@/hooks/checkout";
@@ -27,7 +29,8 @@ function useHasBeenSeen(totalCents: number | null) {
 }
 
 /** What stands between the surfer and paying, and the one button that gets past it. */
-export function PaymentFoot({ checkout, cards: { query, chosen, add }, paying, onPay }: Props) {
+export function PaymentFoot({ checkout, cards, paying, onPay }: Props) {
+  const { query, chosen, add, awaitedPage } = cards;
   const { hold, refusal, repriced } = checkout;
   const seen = useHasBeenSeen(query.data ? hold.totalCents : null);
   const stalled = usePayment(({ delay }) => delay === "stalled");
@@ -47,6 +50,15 @@ export function PaymentFoot({ checkout, cards: { query, chosen, add }, paying, o
     <>
       {paying ? <PaymentNotice /> : <OfflineNotice to="pay" />}
       {add.error && <Notice tone="error" message={errorMessage(add.error)} />}
+      {/* A browser silently blocks a window that opens too long after the tap. */}
+      {Platform.OS === "web" && awaitedPage && !paying && (
+        <Button
+          compact
+          variant="plain"
+          label="Nothing opened? Tap here"
+          onPress={() => openBrowserAsync(awaitedPage)}
+        />
+      )}
       {refusal && !paying && (
         <Notice
           tone="error"

@@ -2,16 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { radius, space } from "@/constants/theme";
 import { makeStyles } from "@/hooks/theme";
-import { Tap } from "./Tap";
 import { Text } from "./Text";
 
-export function Card({ onPress, style, ...rest }: ViewProps & { onPress?: () => void }) {
-  const styles = useStyles();
-  return onPress ? (
-    <Tap onPress={onPress} style={[styles.card, style]} {...rest} />
-  ) : (
-    <View style={[styles.card, style]} {...rest} />
-  );
+export function Card({ style, ...rest }: ViewProps) {
+  return <View style={[useStyles().card, style]} {...rest} />;
 }
 
 interface SectionProps {
