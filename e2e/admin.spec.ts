@@ -30,6 +30,14 @@ test("Acceptance check 11: a rejected vendor sees the reason and stays hidden", 
 
   await admin.getByRole("radio", { name: "Record" }).click();
   await expect(admin.getByText("Reason: Please add proof of insurance.")).toBeVisible();
+
+  await admin.getByRole("radio", { name: "Vendors" }).click();
+  await admin.getByRole("searchbox").fill("lucia");
+  await expect(admin).toHaveURL(/q=lucia/);
+  await admin.reload();
+  await expect(admin.getByRole("searchbox")).toHaveValue("lucia");
+  await expect(admin.getByText("Lucia Ferrari")).toBeVisible();
+  await expect(admin.getByText("Maya Torres")).toBeHidden();
 });
 
 test("an admin reads a dispute with its timeline and media, and refunds it", async ({

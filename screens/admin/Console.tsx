@@ -1,14 +1,13 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { PARTS } from "@/components/admin/parts";
 import { ZoneNote } from "@/components/booking/ZoneNote";
 import { Chip, ChipRow, OfflineNotice, PagedList, SearchField } from "@/components/ui";
 import { MAX_LENGTH } from "@/domain/limits";
 import { MINUTE } from "@/domain/time";
-import { useAddressedView } from "@/hooks/addressedView";
+import { useAddressedSearch, useAddressedView } from "@/hooks/addressedView";
 import { type AdminList, useAdminList, useQueueCounts } from "@/hooks/admin";
 import { useServerNow } from "@/hooks/clock";
-import { useDebounced } from "@/hooks/debounce";
 
 const NAMES = Object.keys(PARTS) as AdminList[];
 
@@ -23,8 +22,7 @@ function PartList<Name extends AdminList>({ name, chips }: { name: Name; chips: 
   const { Entry, Tool, empty, search } = PARTS[name];
   const now = useServerNow(MINUTE);
   // Kept across parts: who was found under Vendors is then found under Bookings.
-  const [typed, setTyped] = useState("");
-  const settled = useDebounced(typed.trim());
+  const { typed, setTyped, settled } = useAddressedSearch();
   const q = search ? settled : "";
 
   return (
