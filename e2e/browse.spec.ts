@@ -32,6 +32,9 @@ test("Home filters by level, type, name, beach and date", async ({ demo, openAs 
   await page.getByRole("searchbox").pressSequentially("pABLO");
   await expect(cards).toHaveText([/Pablo/]);
   await expect(page.getByRole("searchbox")).toBeFocused();
+  await page.reload();
+  await expect(page.getByRole("searchbox")).toHaveValue("pABLO");
+  await expect(cards).toHaveText([/Pablo/]);
   await page.getByRole("button", { name: "Reset filters" }).click();
   await expect(cards).toHaveCount(2);
 

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { suggestedTypes, VENDOR_TYPES, type SkillLevel, type VendorType } from "@/domain/people";
-import type { LocalDate } from "@/domain/time";
+import { type LocalDate, MINUTE } from "@/domain/time";
 import { userStorage } from "@/services/userStorage";
 import { onSignIn, onSignOut, useSession } from "./session";
 
@@ -18,15 +18,15 @@ export const noFilters: Filters = { level: null, types: [], beachId: null, date:
 export const useFilters = create<Filters>(() => noFilters);
 
 const STORAGE_KEY = "filters";
+/** A date or a search lasts for one visit, reloads included. The rest is where Home opens next time. */
+const VISIT_MS = 30 * MINUTE;
 
 export function setFilters(changes: Partial<Filters>) {
   useFilters.setState(changes);
-  // A date or a search is for one visit. The rest is where Home opens next time.
-  const { level, types, beachId } = useFilters.getState();
   const { user } = useSession.getState();
   if (!user) return;
   userStorage(user.id)
-    .setItem(STORAGE_KEY, JSON.stringify({ level, types, beachId }))
+    .setItem(STORAGE_KEY, JSON.stringify({ ...useFilters.getState(), savedAt: Date.now() }))
     .catch(() => undefined);
 }
 
@@ -50,7 +50,9 @@ export const isFiltered = ({ types, beachId, date, search }: Filters) =>
 
 onSignIn(async (user) => {
   const saved = await userStorage(user.id).getItem(STORAGE_KEY);
-  if (saved) useFilters.setState(JSON.parse(saved));
+  if (!saved) return;
+  const { savedAt = 0, date, search, ...lasting } = JSON.parse(saved);
+  useFilters.setState(Date.now() - savedAt < VISIT_MS ? { ...lasting, date, search } : lasting);
 });
 
 onSignOut(clearFilters);
