@@ -19,7 +19,9 @@ async function offerSettings(): Promise<void> {
 export async function chooseMedia(options: PickOptions = {}): Promise<PickedFile[]> {
   const { limit = 1 } = options;
   const picked = await pickMedia(options).catch(() => {
-    toast(`That couldn’t be opened. Choose a photo${options.videos ? " or video" : ""}.`, "error");
+    // A browser's picker gives nothing at all if one of the files is of another kind.
+    const wanted = options.videos ? "a photo or video" : "a photo";
+    toast(`Nothing was added: one file couldn’t be opened as ${wanted}.`, "error");
     return [];
   });
   if (picked === "denied") {
