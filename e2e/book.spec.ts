@@ -125,6 +125,7 @@ test("a phone in Tokyo books on San Diego's clock", async ({ demo, openAs }) => 
   await expect(page).toHaveURL(/date=2027-03-14/);
   await page.reload();
   await openPaymentSheet(page, "1:00 PM");
+  await expect(page.getByTestId("payment-summary")).toContainText("2:00 PM · San Diego time");
   await payNow(page).click();
 
   await expect(page.getByTestId("session")).toContainText("Sunday, March 141:00 – 2:00 PM");

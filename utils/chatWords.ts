@@ -1,6 +1,6 @@
 import { addDays, dateOf, type LocalDate } from "@/domain/time";
 import { dayLabel, longDayLabel, timeLabel } from "@/domain/wording";
-import { onSanDiegoTime } from "./zone";
+import { zoneSuffix } from "./zone";
 
 export const ERASED = "Message removed";
 
@@ -8,8 +8,6 @@ const daysBack = (date: LocalDate, today: LocalDate) =>
   date === today ? "Today" : date === addDays(today, -1) ? "Yesterday" : undefined;
 
 const isThisYear = (date: LocalDate, today: LocalDate) => date.slice(0, 4) === today.slice(0, 4);
-
-export const zoneSuffix = (instant: number) => (onSanDiegoTime(instant) ? "" : " · San Diego time");
 
 /** `Today`, `Yesterday`, `Saturday, January 9`, with the year or the zone if ours differ. */
 export function dayHeading(instant: number, today: LocalDate) {

@@ -6,3 +6,5 @@ export function onSanDiegoTime(at: number) {
   const onPhone = DateTime.fromMillis(at);
   return onPhone.offset === onPhone.setZone(ZONE).offset;
 }
+
+export const zoneSuffix = (instant: number) => (onSanDiegoTime(instant) ? "" : " · San Diego time");

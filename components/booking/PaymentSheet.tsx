@@ -6,6 +6,7 @@ import type { Checkout } from "@/hooks/checkout";
 import { usePaymentMethods } from "@/hooks/paymentMethods";
 import { usePayment } from "@/stores/payment";
 import { planLabel } from "@/utils/sessionWords";
+import { zoneSuffix } from "@/utils/zone";
 import { CardChoice } from "./CardChoice";
 import { Fact } from "./Fact";
 import { HoldCountdown } from "./HoldCountdown";
@@ -35,7 +36,7 @@ export function PaymentSheet({ vendor, checkout, paying, onPay, onClose }: Props
       <View testID="payment-summary" style={styles.summary}>
         <Fact
           icon="calendar"
-          title={planLabel(starts, order.durationMin) ?? ""}
+          title={(planLabel(starts, order.durationMin) ?? "") + zoneSuffix(starts[0] ?? 0)}
           message={beach ? `${vendor.displayName} · ${beach.name}` : vendor.displayName}
         />
         <PriceBreakdown quote={hold} />

@@ -10,7 +10,7 @@ import { useNarrow } from "@/hooks/layout";
 import { useMe } from "@/hooks/session";
 import { makeStyles } from "@/hooks/theme";
 import { useBookingsWith } from "@/hooks/thread";
-import { zoneSuffix } from "@/utils/chatWords";
+import { zoneSuffix } from "@/utils/zone";
 
 /** The pair's next booking. A surfer with none is offered one. */
 export function PinnedBooking({ thread }: { thread: Thread }) {

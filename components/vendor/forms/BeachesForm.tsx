@@ -1,6 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip, ChipRow, ErrorState, Field, FieldError, SkeletonRows, Text } from "@/components/ui";
+import {
+  Chip,
+  ChipRow,
+  ErrorState,
+  Field,
+  FieldError,
+  Notice,
+  SkeletonRows,
+  Text,
+} from "@/components/ui";
 import { space } from "@/constants/theme";
 import { MAX_LENGTH } from "@/domain/limits";
 import { textProblem } from "@/domain/text";
@@ -50,6 +59,13 @@ export function BeachesForm({ profile, flow }: FormProps) {
     >
       {({ tried }) => (
         <>
+          {profile.beaches.length > 0 && (
+            <Notice
+              icon="map-pin"
+              title="Your saved beaches"
+              message={profile.beaches.map(({ name }) => name).join(" · ")}
+            />
+          )}
           {tried && noneChosen && <FieldError message={noneChosen} />}
           {!beaches && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />)}
           {areas.map((area) => {
