@@ -14,56 +14,58 @@ interface Internals {
   customResultMapper?: (rows: unknown[][]) => Row[];
 }
 
-type Reader = (values: unknown[]) => unknown;
 type Placed = Field & { index: number };
+type Joins = Internals["joinsNotNullableMap"];
 
-function valueReader({ field, index }: Placed): Reader {
+function decoderOf({ field }: Field) {
   const source = is(field, SQL.Aliased) ? field.sql : field;
-  const decoder = is(source, Column)
+  return is(source, Column)
     ? source
     : (source as SQL & { decoder: DriverValueDecoder<unknown, unknown> }).decoder;
-  return (values) => (values[index] === null ? null : decoder.mapFromDriverValue(values[index]));
 }
 
+// These write JavaScript, from nothing but the positions and names in our own selections.
+
+const unlessNull = (index: number, code: string) => `values[${index}] === null ? null : ${code}`;
+
+const valueCode = ({ index }: Placed) =>
+  unlessNull(index, `decoders[${index}].mapFromDriverValue(values[${index}])`);
+
 /** As in Drizzle, a group of columns from one outer-joined table is null when its first is. */
-function groupReader(fields: Placed[], alwaysJoined: Internals["joinsNotNullableMap"]): Reader {
-  const read = objectReader(fields, undefined);
+function groupCode(fields: Placed[], alwaysJoined: Joins) {
+  const code = objectCode(fields, undefined);
   const columns = fields.flatMap(({ field, path, index }) =>
     is(field, Column) && path.length === 1 ? [{ table: getTableName(field.table), index }] : [],
   );
   const [first] = columns;
-  if (!first || !alwaysJoined || alwaysJoined[first.table]) return read;
-  if (columns.some(({ table }) => table !== first.table)) return read;
-  return (values) => (values[first.index] === null ? null : read(values));
+  if (!first || !alwaysJoined || alwaysJoined[first.table]) return code;
+  if (columns.some(({ table }) => table !== first.table)) return code;
+  return unlessNull(first.index, code);
 }
 
-function objectReader(fields: Placed[], alwaysJoined: Internals["joinsNotNullableMap"]) {
-  const names = [...new Set(fields.map(({ path }) => path[0]!))];
-  const readers = names.map((name) => {
+function objectCode(fields: Placed[], alwaysJoined: Joins): string {
+  const members = [...new Set(fields.map(({ path }) => path[0]))].map((name) => {
     const inner = fields
       .filter(({ path }) => path[0] === name)
       .map((one) => ({ ...one, path: one.path.slice(1) }));
-    return inner[0]!.path.length === 0 ? valueReader(inner[0]!) : groupReader(inner, alwaysJoined);
+    const code =
+      inner[0]!.path.length === 0 ? valueCode(inner[0]!) : groupCode(inner, alwaysJoined);
+    return `${JSON.stringify(name)}: ${code}`;
   });
-  // Filling in a copy keeps a wide row in V8's fast form, which adding keys one by one would lose.
-  const blank: Row = Object.fromEntries(names.map((name) => [name, null]));
-  return (values: unknown[]) => {
-    const row = { ...blank };
-    for (let at = 0; at < names.length; at++) row[names[at]!] = readers[at]!(values);
-    return row;
-  };
+  return `{ ${members.join(", ")} }`;
 }
 
 /**
  * Drizzle works out how to decode each value again for every row, which costs more than the query
- * on a page of bookings. This works it out once for the statement, and gives the same rows.
+ * on a page of bookings. This compiles one function for the statement, which gives the same rows.
  */
 export function withRowReader<Statement>(statement: Statement): Statement {
   const internals = statement as Internals;
-  if (internals.fields) {
-    const placed = internals.fields.map((field, index) => ({ ...field, index }));
-    const read = objectReader(placed, internals.joinsNotNullableMap);
-    internals.customResultMapper = (rows) => rows.map(read);
+  const { fields, joinsNotNullableMap } = internals;
+  if (fields) {
+    const placed = fields.map((field, index) => ({ ...field, index }));
+    const code = `return (rows) => rows.map((values) => (${objectCode(placed, joinsNotNullableMap)}))`;
+    internals.customResultMapper = new Function("decoders", code)(fields.map(decoderOf));
   }
   return statement;
 }
