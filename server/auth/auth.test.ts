@@ -93,3 +93,14 @@ test("the API describes itself", async () => {
     "date",
   ]);
 });
+
+test("requests that arrive together are each answered for their own token", async () => {
+  const people = await Promise.all(Array.from({ length: 6 }, () => server.newSurfer()));
+  await people[2].post("/auth/logout");
+  const callers = [...people, server.as("made-up"), people[0], people[2]];
+
+  const replies = await Promise.all(callers.map((caller) => caller.request("GET", "/me")));
+  expect(replies.map(({ status, body }) => body.id ?? status)).toEqual(
+    callers.map((caller) => (caller === people[2] ? 401 : (caller.id ?? 401))),
+  );
+});

@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
+import DataLoader from "dataloader";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Role } from "@/domain/people";
 import { DAY } from "@/domain/time";
 import type { Context } from "@/server/context";
-import { type Db, prepared } from "@/server/db/database";
+import { type Db, perHandle, prepared } from "@/server/db/database";
 import { tokens, users } from "@/server/db/schema/users";
 import { Refusal } from "@/server/http/refusals";
 
@@ -27,13 +28,28 @@ export async function issueToken(db: Db, userId: string, now: number) {
   return token;
 }
 
-const findToken = prepared((db) =>
+// The subquery hides the list's length from the planner, as `pageLimit` hides a limit.
+const isAskedFor = sql`${tokens.hash} = any((select ${sql.placeholder("hashes")}::text[])::text[])`;
+
+const findTokens = prepared((db) =>
   db
-    .select({ id: users.id, role: users.role, expiresAt: tokens.expiresAt })
+    .select({ hash: tokens.hash, id: users.id, role: users.role, expiresAt: tokens.expiresAt })
     .from(tokens)
     .innerJoin(users, eq(users.id, tokens.userId))
-    .where(and(eq(tokens.hash, sql.placeholder("hash")), isNull(users.deletedAt)))
-    .prepare("find_token"),
+    .where(and(isAskedFor, isNull(users.deletedAt)))
+    .prepare("find_tokens"),
+);
+
+/** Requests that arrive together share one look-up. Nothing is kept, so a sign-out counts at once. */
+const tokenFinder = perHandle(
+  (db) =>
+    new DataLoader(
+      async (hashes: readonly string[]) => {
+        const found = await findTokens(db).execute({ hashes });
+        return hashes.map((hash) => found.find((token) => token.hash === hash));
+      },
+      { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 },
+    ),
 );
 
 export async function authenticate(
@@ -43,7 +59,7 @@ export async function authenticate(
   if (!token) throw signedOut();
   const hash = hashOf(token);
   const now = clock.now();
-  const [found] = await findToken(db).execute({ hash });
+  const found = await tokenFinder(db).load(hash);
   if (!found || found.expiresAt <= now) throw signedOut();
   if (found.expiresAt <= now + TOKEN_LIFE - DAY) {
     await db

@@ -14,15 +14,19 @@ export interface Database {
   close(): Promise<void>;
 }
 
-/** Builds a statement once for each handle, so that a hot query is neither rebuilt nor replanned. */
-export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => Statement {
-  const built = new WeakMap<Db, Statement>();
+/** Makes something once for each handle. */
+export function perHandle<Made>(make: (db: Db) => Made): (db: Db) => Made {
+  const all = new WeakMap<Db, Made>();
   return (db) => {
-    let statement = built.get(db);
-    if (!statement) built.set(db, (statement = withRowReader(build(db))));
-    return statement;
+    let made = all.get(db);
+    if (!made) all.set(db, (made = make(db)));
+    return made;
   };
 }
+
+/** Builds a statement once, so that a hot query is neither rebuilt nor replanned. */
+export const prepared = <Statement>(build: (db: Db) => Statement) =>
+  perHandle((db) => withRowReader(build(db)));
 
 /** Values for a prepared insert, each under its column's name. Not for instants or JSON that may be null. */
 export const placeholders = <Name extends string>(...names: Name[]) =>
