@@ -1,30 +1,16 @@
-import { and, desc, eq, inArray, or, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import type { AdminActionKind } from "@/domain/moderation";
 import { dollars, totalOf } from "@/domain/money";
 import { iso } from "@/domain/time";
-import { Id } from "@/domain/wire/common";
 import { whenLabel } from "@/domain/wording";
 import { actAndShow } from "@/server/bookings/actAndShow";
 import { selectBookings, toBooking } from "@/server/bookings/view";
-import type { Db } from "@/server/db/database";
 import { bookings } from "@/server/db/schema/bookings";
-import { users } from "@/server/db/schema/users";
 import type { Call, Handlers } from "@/server/http/handler";
 import { FROM_HIGHEST, FROM_LOWEST, readCursor, toPage } from "@/server/http/paging";
 import { eraseGroundsIfDeleted } from "@/server/privacy/erase";
 import { record } from "./record";
-import { isPerson } from "./search";
-
-/** Up to this many people's bookings are fetched and sorted. With more, a page soon fills anyway. */
-const FEW_PEOPLE = 50;
-
-async function matching(db: Db, q: string) {
-  if (Id.safeParse(q).success) return eq(bookings.id, q);
-  const people = () => db.select({ id: users.id }).from(users).where(isPerson(q));
-  const found = await people().limit(FEW_PEOPLE + 1);
-  const among = found.length > FEW_PEOPLE ? people() : found.map(({ id }) => id);
-  return or(inArray(bookings.surferId, among), inArray(bookings.vendorId, among));
-}
+import { bookingsMatching } from "./search";
 
 const rule =
   (ruling: "refund" | "dismiss" | "cancel", action: AdminActionKind) =>
@@ -60,14 +46,12 @@ export const bookingAdminHandlers: Handlers = {
 
   async "GET /admin/bookings"({ ctx, caller, query: { limit, cursor, status, q } }) {
     const { key, id } = readCursor(cursor, FROM_HIGHEST);
+    const wanted = and(
+      status && eq(bookings.status, status),
+      sql`(${bookings.startAt}, ${bookings.id}) < (${iso(key)}, ${id})`,
+    );
     const rows = await selectBookings(ctx.db)
-      .where(
-        and(
-          status && eq(bookings.status, status),
-          q ? await matching(ctx.db, q) : undefined,
-          sql`(${bookings.startAt}, ${bookings.id}) < (${iso(key)}, ${id})`,
-        ),
-      )
+      .where(q ? await bookingsMatching(ctx.db, q, wanted, limit + 1) : wanted)
       .orderBy(desc(bookings.startAt), desc(bookings.id))
       .limit(limit + 1);
     return toPage(
