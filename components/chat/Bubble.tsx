@@ -6,11 +6,13 @@ import { makeStyles } from "@/hooks/theme";
 import { ERASED } from "@/utils/chatWords";
 import { PICTURE_WIDTH, SentPicture, UnsentPicture } from "./BubblePicture";
 import { LinkedText } from "./LinkedText";
-import type { MessageRow } from "./rows";
+import { hasOptions, type MessageRow } from "./rows";
+import { WithOptionsButton } from "./WithOptionsButton";
 
 interface Props {
   row: MessageRow;
   peerName: string;
+  tabStop: boolean;
   onOptions: (id: string) => void;
   onOpenPicture: (id: string) => void;
 }
@@ -24,45 +26,51 @@ const deliveries = {
 
 const OPTIONS = [{ name: "longpress", label: "Message options" }];
 
-export function Bubble({ row, peerName, onOptions, onOpenPicture }: Props) {
+export function Bubble({ row, peerName, tabStop, onOptions, onOpenPicture }: Props) {
   const styles = useStyles();
   const { id, body, erased, outgoing, delivery } = row;
   const own = delivery !== undefined;
   const image = erased ? null : row.stored?.image;
   const hasPicture = !!image || !!outgoing?.hasPicture;
-  const showOptions = erased ? undefined : () => onOptions(id);
+  const showOptions = hasOptions(row) ? () => onOptions(id) : undefined;
   const onPress = outgoing ? showOptions : image ? () => onOpenPicture(id) : undefined;
   const content = erased ? ERASED : [hasPicture && "Photo", body].filter(Boolean).join(". ");
   const label = `${own ? "You" : peerName}: ${content}`;
 
   return (
     <View style={[own ? styles.ownSide : styles.peerSide, row.startsGroup && styles.apart]}>
-      <Pressable
-        testID="message"
-        role={onPress ? "button" : "group"}
-        aria-label={label}
-        tabIndex={onPress ? 0 : -1}
-        accessibilityActions={showOptions && OPTIONS}
-        onAccessibilityAction={showOptions}
-        onPress={onPress}
-        onLongPress={showOptions}
-        style={({ pressed }) => [
-          styles.bubble,
-          own ? styles.own : styles.peer,
-          !row.startsGroup && (own ? styles.ownJoined : styles.peerJoined),
-          hasPicture && styles.pictured,
-          erased && styles.erased,
-          pressed && onPress && { opacity: pressedOpacity },
-        ]}
-      >
-        {image && <SentPicture media={image} />}
-        {outgoing?.hasPicture && <UnsentPicture message={outgoing} />}
-        {(erased || body !== "") && (
-          <View style={styles.words}>
-            {erased ? <Text color="muted">{ERASED}</Text> : <LinkedText text={body} onGold={own} />}
-          </View>
-        )}
-      </Pressable>
+      <WithOptionsButton own={own} label={label} tabStop={tabStop} onPress={showOptions}>
+        <Pressable
+          testID="message"
+          role={onPress ? "button" : "group"}
+          aria-label={label}
+          tabIndex={onPress ? 0 : -1}
+          accessibilityActions={showOptions && OPTIONS}
+          onAccessibilityAction={showOptions}
+          onPress={onPress}
+          onLongPress={showOptions}
+          style={({ pressed }) => [
+            styles.bubble,
+            own ? styles.own : styles.peer,
+            !row.startsGroup && (own ? styles.ownJoined : styles.peerJoined),
+            hasPicture && styles.pictured,
+            erased && styles.erased,
+            pressed && onPress && { opacity: pressedOpacity },
+          ]}
+        >
+          {image && <SentPicture media={image} />}
+          {outgoing?.hasPicture && <UnsentPicture message={outgoing} />}
+          {(erased || body !== "") && (
+            <View style={styles.words}>
+              {erased ? (
+                <Text color="muted">{ERASED}</Text>
+              ) : (
+                <LinkedText text={body} onGold={own} />
+              )}
+            </View>
+          )}
+        </Pressable>
+      </WithOptionsButton>
       {row.endsGroup && <Footnote row={row} />}
     </View>
   );

@@ -11,7 +11,7 @@ import { dayHeading } from "@/utils/chatWords";
 import { Bubble } from "./Bubble";
 import { LatestPill, Separator, TypingDots } from "./ListMarks";
 import { MessageOptions } from "./MessageOptions";
-import { type MessageRow, toRows } from "./rows";
+import { hasOptions, type MessageRow, toRows } from "./rows";
 import { scrollKeys } from "./scrollKeys";
 import { ThreadPictures } from "./ThreadPictures";
 import { useOpeningAt, useThreadScroll } from "./useThreadScroll";
@@ -68,6 +68,11 @@ export function MessageList({ thread, messages, firstUnread, ref }: Props) {
     received.findLast(({ seq }) => seq <= seenUpTo),
   );
 
+  // One that is in sight, so that tabbing through the list does not scroll it.
+  const tabStop = rows.find(
+    (row) => row.stored && row.stored.seq <= scroll.visibleSeq && hasOptions(row),
+  );
+
   return (
     <View style={styles.frame}>
       <FlatList
@@ -90,6 +95,7 @@ export function MessageList({ thread, messages, firstUnread, ref }: Props) {
             <Bubble
               row={item}
               peerName={peer.displayName}
+              tabStop={item === tabStop}
               onOptions={setOptionsFor}
               onOpenPicture={setPictureOpen}
             />

@@ -3,7 +3,7 @@ import { Notice, Row, RowGroup, Sheet } from "@/components/ui";
 import { discardMessage, retryMessage } from "@/stores/chat";
 import { report } from "@/stores/report";
 import { toast } from "@/stores/toast";
-import type { MessageRow } from "./rows";
+import { hasOptions, isDiscardable, type MessageRow } from "./rows";
 import { sheetChoice } from "./sheetChoice";
 
 async function copy(text: string) {
@@ -13,12 +13,8 @@ async function copy(text: string) {
 
 /** What can be done with one message. Draws nothing without one. */
 export function MessageOptions({ row, onClose }: { row?: MessageRow; onClose: () => void }) {
-  if (!row) return null;
+  if (!row || !hasOptions(row)) return null;
   const { id, body, outgoing, delivery } = row;
-  // Once a message has gone out, the server may have it, and discarding could not take it back.
-  const discardable = outgoing?.failure || (outgoing?.hasPicture && !outgoing.imageUrl);
-  if (!discardable && delivery && body === "") return null;
-
   const choice = (action: () => unknown) => sheetChoice(onClose, action);
 
   return (
@@ -36,7 +32,7 @@ export function MessageOptions({ row, onClose }: { row?: MessageRow; onClose: ()
             {...choice(() => report({ kind: "message", refId: id }))}
           />
         )}
-        {discardable && (
+        {isDiscardable(row) && (
           <Row destructive icon="trash-2" title="Discard" {...choice(() => discardMessage(id))} />
         )}
       </RowGroup>

@@ -20,6 +20,14 @@ export interface MessageRow {
   endsGroup: boolean;
 }
 
+/** Once a message has gone out, the server may have it, and discarding could not take it back. */
+export const isDiscardable = ({ outgoing }: MessageRow) =>
+  Boolean(outgoing?.failure || (outgoing?.hasPicture && !outgoing.imageUrl));
+
+/** Whether there is anything to copy, report or discard. */
+export const hasOptions = (row: MessageRow) =>
+  !row.erased && (row.body !== "" || !row.delivery || isDiscardable(row));
+
 interface Sources {
   thread: Pick<Thread, "peer" | "peerReadSeq" | "closed">;
   stored: Message[];
