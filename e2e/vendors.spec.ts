@@ -139,3 +139,42 @@ test("the browser's Back button asks before it drops unsaved text", async ({ dem
   await press(page, "Discard");
   await expect(page.getByText("Visible to surfers")).toBeVisible();
 });
+
+test("the browser's Back retraces the set-up steps, and Close leaves them", async ({
+  demo,
+  openAs,
+}) => {
+  const vendor = await demo.signIn("noa@example.com");
+  await vendor.patch("/me", { role: "vendor", displayName: "Noa Kealoha" });
+  const page = await openAs(vendor, "/welcome");
+  const bio = page.getByRole("textbox", { name: "Bio" });
+  const rate = page.getByRole("textbox", { name: "Hourly rate" });
+  const words = "I swim with a camera at La Jolla Shores most mornings.";
+  await press(page, "Photographer", "radio");
+  await press(page, "Continue");
+  await bio.fill(words);
+  await press(page, "Continue");
+
+  await rate.fill("120");
+  await page.goBack();
+  await press(page, "Keep editing");
+  await press(page, "Continue");
+  await expect(page).toHaveURL("/welcome/beaches");
+  await page.goBack();
+  await expect(rate).toHaveValue("120");
+  await page.goBack();
+  await expect(bio).toHaveValue(words);
+
+  await bio.fill(`${words} Sunsets too.`);
+  await press(page, "Continue");
+  await expect(page).toHaveURL("/welcome/beaches");
+  await page.reload();
+  await expect(page.getByText("Where do you work?")).toBeVisible();
+  await page.goBack();
+  await expect(bio).toHaveValue(`${words} Sunsets too.`);
+
+  await press(page, "Continue");
+  await expect(page).toHaveURL("/welcome/beaches");
+  await press(page, "Close");
+  await expect(page.getByRole("tab", { name: "Schedule" })).toBeVisible();
+});

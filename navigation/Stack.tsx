@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMe } from "@/hooks/session";
 import type { StackRoutes } from "@/types/routes";
-import { modal, stackOptions } from "./appearance";
+import { modal, stackOptions, steps } from "./appearance";
 import * as screens from "./screens";
 import { Tabs } from "./Tabs";
 
@@ -53,7 +53,7 @@ export function Stack() {
           <Screen
             name="Onboarding"
             component={screens.Onboarding}
-            options={{ title: "Set up your profile" }}
+            options={steps("Set up your profile")}
           />
           <Screen
             name="EditProfile"

@@ -39,7 +39,7 @@ export const headerOptions = {
 } as const;
 
 interface Context {
-  navigation: { goBack: () => void };
+  navigation: { goBack: () => void; popToTop: () => void };
   theme: Theme;
 }
 
@@ -68,4 +68,12 @@ export const modal =
     title,
     presentation: "modal",
     ...leaveButton("x", "Close", navigation.goBack),
+  });
+
+/** A screen that is stacked once for each of its steps. Close leaves them all. */
+export const steps =
+  (title: string) =>
+  ({ navigation }: Context): NativeStackNavigationOptions => ({
+    title,
+    ...leaveButton("x", "Close", navigation.popToTop),
   });

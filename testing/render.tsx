@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
 import type { ComponentType, ReactNode } from "react";
 import { AppFrame } from "@/components/ui/AppFrame";
 import type { User } from "@/domain/wire/account";
@@ -58,6 +58,7 @@ export function renderScreen<Props>(
   );
 
   return {
+    goBack: () => act(() => navigation.goBack()),
     /** The screen in front: "Subject" at first, and "Tabs" after going back. */
     currentRoute() {
       const route = navigation.getCurrentRoute();

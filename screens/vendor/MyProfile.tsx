@@ -12,7 +12,7 @@ import { shareProfile } from "@/hooks/vendorProfile";
 export function MyProfile() {
   const navigation = useNavigation();
   return (
-    <WithOwnProfile readOnly>
+    <WithOwnProfile fromSaved>
       {(profile, refresh) => (
         <Page onRefresh={refresh}>
           <HiddenNotice />

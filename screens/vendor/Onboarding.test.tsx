@@ -75,3 +75,19 @@ test("it starts from the server's profile, not from an older copy on the device"
   renderAsVendor(Onboarding, { ...blankProfile, missing: ["rate"] });
   expect(await screen.findByText("Set your rate")).toBeOnTheScreen();
 });
+
+test("a step that is returned to shows what a later one saved", async () => {
+  const { goBack } = renderAsVendor(Onboarding, {
+    missing: ["rate", "payouts"],
+    hourlyRateCents: 0,
+    payoutsEnabled: false,
+  });
+  await press("Skip for now");
+  await press("Skip for now");
+  await press(/hourly rate/i);
+  await type("Hourly rate, in dollars", "95");
+  await press("Continue");
+  expect(await screen.findByText("Get paid")).toBeOnTheScreen();
+  for (let steps = 0; steps < 4; steps++) goBack();
+  expect(await screen.findByDisplayValue("95")).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Page, ProgressBar, Text } from "@/components/ui";
 import { Checklist } from "@/components/vendor/Checklist";
@@ -51,17 +51,23 @@ const REVIEW = "review";
 const STEPS = [...PROFILE_PARTS, REVIEW] as const;
 type Step = (typeof STEPS)[number];
 
-interface StepsProps {
+const stepOf = ({ params = {} }: { params?: object }) =>
+  STEPS.find((step) => "step" in params && step === params.step);
+
+interface StepProps {
   profile: OwnProfile;
   /** The step that the address names, if any. */
   addressed?: Step;
   show: (step: Step) => void;
 }
 
-function Steps({ profile, addressed, show }: StepsProps) {
+function OneStep({ profile, addressed, show }: StepProps) {
+  const navigation = useNavigation<ScreenProps<"Onboarding">["navigation"]>();
+  const part = addressed ?? profile.missing[0] ?? REVIEW;
   // Fixed on arrival, or finishing a part would move on before the vendor does.
-  const [firstMissing] = useState<Step>(profile.missing[0] ?? REVIEW);
-  const part = addressed ?? firstMissing;
+  useEffect(() => {
+    if (!addressed) navigation.setParams({ step: part });
+  }, [navigation, addressed, part]);
 
   if (part === REVIEW) return <Review profile={profile} onOpen={show} />;
 
@@ -90,17 +96,29 @@ function Steps({ profile, addressed, show }: StepsProps) {
   );
 }
 
-/** Goes through the missing parts, and ends on the checklist. Each step is saved on leaving it. */
+/**
+ * Goes through the missing parts, and ends on the checklist. Each step is saved on leaving it, and
+ * is a screen of its own, so that a browser's or a phone's Back retraces them.
+ */
 export function Onboarding({ navigation, route }: ScreenProps<"Onboarding">) {
+  const [visit, setVisit] = useState(0);
+  const { routes } = navigation.getState();
+  const beneath = routes[routes.findIndex(({ key }) => key === route.key) - 1];
+  const cameFrom = beneath?.name === route.name ? stepOf(beneath) : undefined;
+
+  function show(step: Step) {
+    if (step === cameFrom) return navigation.goBack();
+    navigation.dispatch(StackActions.push(route.name, { step }));
+    // A later step can change this part, so its form is filled afresh on return.
+    const stop = navigation.addListener("focus", () => {
+      stop();
+      setVisit(visit + 1);
+    });
+  }
+
   return (
-    <WithOwnProfile>
-      {(profile) => (
-        <Steps
-          profile={profile}
-          addressed={STEPS.find((step) => step === route.params?.step)}
-          show={(step) => navigation.setParams({ step })}
-        />
-      )}
+    <WithOwnProfile fromSaved={cameFrom !== undefined}>
+      {(profile) => <OneStep key={visit} profile={profile} addressed={stepOf(route)} show={show} />}
     </WithOwnProfile>
   );
 }
