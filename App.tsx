@@ -13,6 +13,7 @@ import { Gate } from "@/navigation/Gate";
 import { watchDevice } from "@/services/connection";
 import { allowOfflineStart } from "@/services/offlineStart";
 import { queryClient } from "@/services/queryClient";
+import { restoreAwaitedCode } from "@/stores/awaitedCode";
 import { restoreSession, useSession } from "@/stores/session";
 
 void SplashScreen.preventAutoHideAsync();
@@ -24,7 +25,7 @@ export function App() {
   const ready = sessionRead && (fontsLoaded || fontError !== null || Platform.OS === "web");
 
   useEffect(() => {
-    void restoreSession();
+    void restoreAwaitedCode().then(restoreSession);
     allowOfflineStart();
     return watchDevice();
   }, []);

@@ -13,6 +13,8 @@ export const MAX_LENGTH = {
   message: 2000,
 } as const;
 
+export const CODE_LIFE_MIN = 10;
+
 export const MAX_JSON_BYTES = 100_000;
 export const PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;

@@ -49,6 +49,24 @@ test("a wrong code keeps the form, and a new vendor lands on onboarding", async 
   await expect(page).toHaveURL(/\/welcome/);
 });
 
+test("the code step outlasts a reload, until the email is changed or signed in", async ({
+  page,
+}) => {
+  await page.goto("/");
+  await page.getByLabel("Email").fill("kia@example.com");
+  await button(page, "Continue").click();
+  await expect(page.getByLabel("Code")).toBeVisible();
+  await page.reload();
+  await expect(page.getByText("Signing in as kia@example.com")).toBeVisible();
+
+  await button(page, "Change email").click();
+  await expect(page.getByLabel("Email")).toHaveValue("kia@example.com");
+  await page.reload();
+  await signIn(page, "kai@example.com");
+  await expect(page.getByLabel("Your name")).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem("lineup.awaitedCode"))).toBeNull();
+});
+
 test("a link waits through sign-in, and Back from it leads Home", async ({ demo, page }) => {
   const surfer = await demo.newSurfer();
   await page.goto("/updates");

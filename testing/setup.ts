@@ -1,6 +1,7 @@
 import { notifyManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
 import { queryClient } from "@/services/queryClient";
+import { stopAwaitingCode } from "@/stores/awaitedCode";
 import { endSession } from "@/stores/session";
 import { hideToast } from "@/stores/toast";
 import { fakeApi } from "./fakeApi";
@@ -38,6 +39,7 @@ afterEach(async () => {
   cleanup();
   jest.useRealTimers();
   hideToast();
+  stopAwaitingCode();
   await endSession();
   fakeApi.setOnline(true);
 });

@@ -1,7 +1,9 @@
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { openBrowserAsync } from "expo-web-browser";
+import { MINUTE } from "@/domain/time";
 import { TIMEOUT_MS } from "@/services/api";
+import { awaitCode, restoreAwaitedCode, useAwaitedCode } from "@/stores/awaitedCode";
 import { useFilters } from "@/stores/filters";
 import { useSession } from "@/stores/session";
 import { fakeApi } from "@/testing/fakeApi";
@@ -51,6 +53,19 @@ test("a new surfer gives an email, a code, a role and a name", async () => {
   ]);
   expect(useFilters.getState().types).toEqual(["instructor"]);
   expect(await getItemAsync("lineup.token")).toBe("secret");
+});
+
+test.each([
+  [9, "Code"],
+  [11, "Email"],
+])("a restart %i minutes after a code was sent opens on %s", async (minutes, field) => {
+  jest.useFakeTimers();
+  awaitCode("kai@example.com");
+  useAwaitedCode.setState({ email: null });
+  await jest.advanceTimersByTimeAsync(minutes * MINUTE);
+  await restoreAwaitedCode();
+  renderSignIn();
+  expect(await screen.findByLabelText(field)).toBeOnTheScreen();
 });
 
 test("a malformed email is caught before it is sent", async () => {

@@ -1,10 +1,10 @@
 import { createHmac, randomInt } from "node:crypto";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { CODE_LIFE_MIN } from "@/domain/limits";
 import { MINUTE } from "@/domain/time";
 import type { Context } from "@/server/context";
 import { signInCodes } from "@/server/db/schema/users";
 
-export const CODE_LIFE_MIN = 10;
 const MAX_TRIES = 5;
 
 /** How a person proves that an email address is theirs. */

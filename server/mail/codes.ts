@@ -1,4 +1,5 @@
-import { CODE_LIFE_MIN, type CodeCourier, oneTimeCodes } from "@/server/auth/codes";
+import { CODE_LIFE_MIN } from "@/domain/limits";
+import { type CodeCourier, oneTimeCodes } from "@/server/auth/codes";
 import { badField, Refusal } from "@/server/http/refusals";
 import type { Log } from "@/server/log";
 import { describeMailError, isBadAddress, type Mailer } from "./mailer";

@@ -8,12 +8,7 @@ import { errorMessage, wentUnanswered } from "@/utils/errors";
 import { SampleAccounts } from "./SampleAccounts";
 import { Welcome } from "./Welcome";
 
-interface Props {
-  initialEmail: string;
-  onSent: (email: string) => void;
-}
-
-export function EmailStep({ initialEmail, onSent }: Props) {
+export function EmailStep({ initialEmail }: { initialEmail: string }) {
   const [email, setEmail] = useState(initialEmail);
   const [problem, setProblem] = useState<string>();
   const request = useRequestCode();
@@ -24,7 +19,7 @@ export function EmailStep({ initialEmail, onSent }: Props) {
     const found = emailProblem(email);
     setProblem(found);
     if (found || request.isPending) return;
-    request.mutate(normalEmail(email), { onSuccess: (_, sentTo) => onSent(sentTo) });
+    request.mutate(normalEmail(email));
   }
 
   return (
