@@ -10,6 +10,9 @@ const sheet = (open) => async (page) => {
 };
 
 async function enterEmail(page) {
+  // An earlier screen may have left a code awaited.
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
   await page.getByLabel("Email").fill("newcomer@example.com");
   await page.getByLabel("Email").press("Enter");
 }
