@@ -1,12 +1,10 @@
 import { api } from "@/services/api";
-import { awaitCode } from "@/stores/awaitedCode";
 import { startSession } from "@/stores/session";
 import { useWrite } from "./query";
 
 export const useRequestCode = () =>
   useWrite((email: string) => api("POST /auth/request", { body: { email } }), {
     inlineError: true,
-    onSuccess: (_, email) => awaitCode(email),
   });
 
 export const useVerifyCode = () =>

@@ -3,6 +3,7 @@ import { getItemAsync } from "expo-secure-store";
 import { openBrowserAsync } from "expo-web-browser";
 import { MINUTE } from "@/domain/time";
 import { TIMEOUT_MS } from "@/services/api";
+import { queryClient } from "@/services/queryClient";
 import { awaitCode, restoreAwaitedCode, useAwaitedCode } from "@/stores/awaitedCode";
 import { useFilters } from "@/stores/filters";
 import { useSession } from "@/stores/session";
@@ -66,6 +67,22 @@ test.each([
   await restoreAwaitedCode();
   renderSignIn();
   expect(await screen.findByLabelText(field)).toBeOnTheScreen();
+});
+
+test("a late reply to Send again does not undo Change email", async () => {
+  renderSignIn();
+  await type("Email", "kia@example.com");
+  await press("Continue");
+  await screen.findByLabelText("Code");
+  let answer;
+  fakeApi.reply({ "POST /auth/request": () => new Promise((resolve) => (answer = resolve)) });
+  await press("Send again");
+  await press("Change email");
+  await type("Email", "kai@example.com");
+
+  await act(async () => answer({ ok: true }));
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("kai@example.com");
 });
 
 test("a malformed email is caught before it is sent", async () => {

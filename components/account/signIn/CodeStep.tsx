@@ -5,6 +5,7 @@ import { font } from "@/constants/type";
 import { DEMO_CODE } from "@/domain/demo";
 import { useHealth } from "@/hooks/health";
 import { useRequestCode, useVerifyCode } from "@/hooks/signIn";
+import { awaitCode } from "@/stores/awaitedCode";
 import { toast } from "@/stores/toast";
 import { errorMessage, wentUnanswered } from "@/utils/errors";
 import { Welcome } from "./Welcome";
@@ -38,7 +39,12 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
   function sendAgain() {
     verify.reset();
-    resend.mutate(email, { onSuccess: () => toast("We sent a new code.") });
+    resend.mutate(email, {
+      onSuccess() {
+        awaitCode(email);
+        toast("We sent a new code.");
+      },
+    });
   }
 
   return (

@@ -3,6 +3,7 @@ import { Button, Field, Notice } from "@/components/ui";
 import { emailProblem, normalEmail } from "@/domain/text";
 import { useHealth } from "@/hooks/health";
 import { useRequestCode } from "@/hooks/signIn";
+import { awaitCode } from "@/stores/awaitedCode";
 import { useSession } from "@/stores/session";
 import { errorMessage, wentUnanswered } from "@/utils/errors";
 import { SampleAccounts } from "./SampleAccounts";
@@ -19,7 +20,7 @@ export function EmailStep({ initialEmail }: { initialEmail: string }) {
     const found = emailProblem(email);
     setProblem(found);
     if (found || request.isPending) return;
-    request.mutate(normalEmail(email));
+    request.mutate(normalEmail(email), { onSuccess: (_, sentTo) => awaitCode(sentTo) });
   }
 
   return (
