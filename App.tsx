@@ -13,7 +13,6 @@ import { Gate } from "@/navigation/Gate";
 import { watchDevice } from "@/services/connection";
 import { allowOfflineStart } from "@/services/offlineStart";
 import { queryClient } from "@/services/queryClient";
-import { restoreAwaitedCode } from "@/stores/awaitedCode";
 import { restoreSession, useSession } from "@/stores/session";
 
 void SplashScreen.preventAutoHideAsync();
@@ -25,7 +24,7 @@ export function App() {
   const ready = sessionRead && (fontsLoaded || fontError !== null || Platform.OS === "web");
 
   useEffect(() => {
-    void restoreAwaitedCode().then(restoreSession);
+    void restoreSession();
     allowOfflineStart();
     return watchDevice();
   }, []);

@@ -2,7 +2,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { CODE_LIFE_MIN } from "@/domain/limits";
 import { MINUTE } from "@/domain/time";
-import { onSignIn } from "./session";
 
 const KEY = "lineup.awaitedCode";
 
@@ -32,5 +31,3 @@ export const restoreAwaitedCode = () =>
       else stopAwaitingCode();
     })
     .catch(ignore);
-
-onSignIn(stopAwaitingCode);

@@ -6,6 +6,7 @@ import { queryClient } from "@/services/queryClient";
 import { persistQueries } from "@/services/queryPersistence";
 import { forgetToken, readToken, saveToken } from "@/services/tokenStorage";
 import { eraseUserStorage } from "@/services/userStorage";
+import { restoreAwaitedCode, stopAwaitingCode } from "./awaitedCode";
 import { dismissDialog } from "./dialog";
 
 interface Session {
@@ -52,6 +53,7 @@ export async function restoreSession() {
   try {
     const [token, saved] = await Promise.all([readToken(), AsyncStorage.getItem(USER_KEY)]);
     if (token && saved) await begin(token, JSON.parse(saved));
+    else await restoreAwaitedCode();
   } catch {
     // What cannot be read counts as signed out.
   }
@@ -61,6 +63,7 @@ export async function restoreSession() {
 export async function startSession(token: string, user: User) {
   await bestEffort(saveToken(token), AsyncStorage.setItem(USER_KEY, JSON.stringify(user)));
   await begin(token, user);
+  stopAwaitingCode();
 }
 
 export function setUser(user: User) {
