@@ -1,5 +1,6 @@
 import { allMessages, device } from "@/server/chat/testing/talk";
 import { bookConfirmed } from "@/server/testing/market";
+import { button } from "./testing/booking";
 import {
   bubble,
   expectBubbles,
@@ -229,8 +230,7 @@ test("a message is copied by keyboard, and reported by mouse", async ({ demo, op
   vera.socket.close();
   const permissions = ["clipboard-read", "clipboard-write"];
   const page = await openAs(surfer, path, { permissions });
-  const button = (name) => page.getByRole("button", { name, exact: true });
-  const options = (count) => button(`Options for Vera Vendor: Line ${count}`);
+  const options = (count) => button(page, `Options for Vera Vendor: Line ${count}`);
 
   await expect(bubble(page, "Line 1")).toBeInViewport();
   await page.getByTestId("messages").press("End");
@@ -242,7 +242,7 @@ test("a message is copied by keyboard, and reported by mouse", async ({ demo, op
   await expect(options(3)).toBeFocused();
   await expect(options(3)).toBeInViewport();
   await page.keyboard.press("Enter");
-  await button("Copy").press("Enter");
+  await button(page, "Copy").press("Enter");
   await expect(page.getByText("Copied")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe("Line 3");
   await expect(options(3)).toBeFocused();
@@ -251,8 +251,8 @@ test("a message is copied by keyboard, and reported by mouse", async ({ demo, op
   await bubble(page, "Line 5").hover();
   await expect(options(5)).toHaveCSS("opacity", "1");
   await options(5).click();
-  await button("Report").click();
+  await button(page, "Report").click();
   await page.getByRole("dialog").getByRole("textbox").fill("Spam");
-  await button("Send report").click();
+  await button(page, "Send report").click();
   await expect(page.getByText("Report sent. Thank you.")).toBeVisible();
 });

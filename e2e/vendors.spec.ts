@@ -144,8 +144,7 @@ test("the browser's Back retraces the set-up steps, and Close leaves them", asyn
   demo,
   openAs,
 }) => {
-  const vendor = await demo.signIn("noa@example.com");
-  await vendor.patch("/me", { role: "vendor", displayName: "Noa Kealoha" });
+  const vendor = await demo.signIn(undefined, { role: "vendor", displayName: "Noa Kealoha" });
   const page = await openAs(vendor, "/welcome");
   const bio = page.getByRole("textbox", { name: "Bio" });
   const rate = page.getByRole("textbox", { name: "Hourly rate" });
