@@ -29,6 +29,7 @@ describe("a request", () => {
   beforeEach(async () => void ({ id } = await book(surfer, vendor, NINE)));
 
   test("accepted is captured, and the surfer's open app hears of it", async () => {
+    await server.broadcastsSent();
     const socket = server.connect(surfer);
     await once(socket, "connect");
     const [[{ topics }], booking] = await Promise.all([

@@ -36,7 +36,8 @@ describe("sending", () => {
 
     const acks = (await sam.heard("message:ack")).filter((ack) => ack.id === id);
     expect(acks.map(({ message }) => message.body)).toEqual(["Hi", "Hi", "Hi", "Hi"]);
-    expect((await vera.heard("message:new")).map(({ body }) => body)).toEqual(["Hi", "Last"]);
+    const bubbles = (await vera.heard("message:new")).sort((one, other) => one.seq - other.seq);
+    expect(bubbles.map(({ body }) => body)).toEqual(["Hi", "Last"]);
     expect(await allMessages(vendor, threadId)).toHaveLength(2);
     expect(await noticesOf(vendor)).toHaveLength(1);
   });

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { io } from "socket.io-client";
-import { afterAll, beforeAll } from "vitest";
+import { afterAll, beforeAll, vi } from "vitest";
 import { listenAsDemo } from "@/server/demo/start";
 import { clientFor } from "./client";
 import { openTestDatabase } from "./database";
@@ -35,6 +35,7 @@ export async function startTestServer({
   });
   const url = `http://127.0.0.1:${server.port}`;
   const sockets = [];
+  const broadcast = vi.spyOn(server.ctx.io.sockets.adapter, "broadcast");
   return {
     ...server,
     ...clientFor(url),
@@ -51,6 +52,8 @@ export async function startTestServer({
       sockets.push(socket);
       return socket;
     },
+    /** On PostgreSQL each broadcast waits for a query, so replies and later ones can overtake it. */
+    broadcastsSent: () => Promise.all(broadcast.mock.results.map(({ value }) => value)),
     async close() {
       for (const socket of sockets) socket.close();
       await server.close();

@@ -11,10 +11,10 @@ export const next = (socket, event, matches = () => true) =>
     });
   });
 
-/** One device of a user, connected to the server at `url` and talking in one thread. */
-export async function device({ url }, user, threadId) {
+/** One device of a user, connected to a server and talking in one thread. */
+export async function device(server, user, threadId) {
   const options = { transports: ["websocket"], forceNew: true, reconnection: false };
-  const socket = io(url, { ...options, auth: { token: user.token } });
+  const socket = io(server.url, { ...options, auth: { token: user.token } });
   const events = [];
   socket.onAny((event, payload) => events.push({ event, payload }));
   await next(socket, "connect");
@@ -41,8 +41,9 @@ export async function device({ url }, user, threadId) {
       socket.emit("message:read", { threadId, messageId });
       return confirmed;
     },
-    /** Every `event` that this server had sent here before now. */
+    /** Every `event` raised for this device before now. Needs a server from `startTestServer`. */
     async heard(event) {
+      await server.broadcastsSent();
       await send({ body: "" });
       return events.filter((one) => one.event === event).map(({ payload }) => payload);
     },
