@@ -1,12 +1,16 @@
 import { relative } from "node:path";
+import { stripVTControlCharacters } from "node:util";
 import { root } from "../lib/run.mjs";
 
-/** The tests in a Jest or Vitest JSON report, as `{name, status}`. */
+const REASON_LINES = 12;
+
+/** The tests in a Jest or Vitest JSON report, as `{name, status, reason}`. */
 export const fromJest = (report) =>
   report.testResults.flatMap((file) =>
-    file.assertionResults.map(({ fullName, status }) => ({
+    file.assertionResults.map(({ fullName, status, failureMessages }) => ({
       name: `${relative(root, file.name)}: ${fullName}`,
       status: status === "passed" || status === "failed" ? status : "skipped",
+      reason: failureMessages?.[0],
     })),
   );
 
@@ -16,8 +20,19 @@ export const fromPlaywright = ({ specs = [], suites = [] }) => [
   ...specs.map(({ file, title, tests: [test] }) => ({
     name: `e2e/${file}: ${title}`,
     status: PLAYWRIGHT_STATUS[test.status] ?? "failed",
+    reason: test.results.find(({ error }) => error)?.error.message,
   })),
   ...suites.flatMap(fromPlaywright),
+];
+
+/** Says why again, since the runner said it thousands of lines earlier. */
+const describeFailure = ({ name, stage, reason = "" }) => [
+  `FAILED in ${stage}: ${name}`,
+  ...stripVTControlCharacters(reason)
+    .split("\n")
+    .filter((line) => line.trim() && !line.includes("node_modules"))
+    .slice(0, REASON_LINES)
+    .map((line) => `  ${line}`),
 ];
 
 /** The closing report. A test that one database skips and the other runs has not been skipped. */
@@ -28,7 +43,7 @@ export function summarize(results, { skipsFail }) {
   const failed = having("failed").length + (skipsFail ? skips.length : 0);
   const skipped = skipsFail || skips.length === 0 ? "" : `, ${skips.length} skipped`;
   const lines = [
-    ...having("failed").map(({ name, stage }) => `FAILED in ${stage}: ${name}`),
+    ...having("failed").flatMap(describeFailure),
     ...skips.map(({ name }) => `SKIPPED${skipsFail ? ", which fails under CI" : ""}: ${name}`),
     `${having("passed").length} passed, ${failed} failed${skipped}`,
   ];
