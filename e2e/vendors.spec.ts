@@ -177,3 +177,41 @@ test("the browser's Back retraces the set-up steps, and Close leaves them", asyn
   await press(page, "Close");
   await expect(page.getByRole("tab", { name: "Schedule" })).toBeVisible();
 });
+
+test("a step left by the browser's Forward keeps unsaved text, and else shows what is saved", async ({
+  demo,
+  openAs,
+}) => {
+  const vendor = await demo.signIn("noa@example.com");
+  await vendor.patch("/me", { role: "vendor", displayName: "Noa Kealoha" });
+  const page = await openAs(vendor, "/welcome/rate");
+  const rate = page.getByRole("textbox", { name: "Hourly rate" });
+  const at = (step) => expect(page).toHaveURL(`/welcome/${step}`);
+  await rate.fill("120");
+  await press(page, "Continue");
+  await at("beaches");
+  await page.goBack();
+
+  await rate.fill("110");
+  await page.goForward();
+  await expect(page.getByText("Where do you work?")).toBeVisible();
+  await page.goBack();
+  await expect(rate).toHaveValue("110");
+
+  await rate.fill("120");
+  await page.goForward();
+  const between = ["beaches", "portfolio", "availability", "payouts"];
+  for (const step of between) {
+    await at(step);
+    await press(page, "Skip for now");
+  }
+  await press(page, /\$120 an hour/);
+  await rate.fill("95");
+  await press(page, "Continue");
+  await at("beaches");
+  for (const step of ["rate", "review", ...between.toReversed(), "rate"]) {
+    await page.goBack();
+    await at(step);
+  }
+  await expect(rate).toHaveValue("95");
+});

@@ -59,9 +59,10 @@ interface StepProps {
   /** The step that the address names, if any. */
   addressed?: Step;
   show: (step: Step) => void;
+  onSpent: () => void;
 }
 
-function OneStep({ profile, addressed, show }: StepProps) {
+function OneStep({ profile, addressed, show, onSpent }: StepProps) {
   const navigation = useNavigation<ScreenProps<"Onboarding">["navigation"]>();
   const part = addressed ?? profile.missing[0] ?? REVIEW;
   // Fixed on arrival, or finishing a part would move on before the vendor does.
@@ -90,7 +91,7 @@ function OneStep({ profile, addressed, show }: StepProps) {
       flow={{
         header,
         onDone: () => show(next ?? REVIEW),
-        steps: { onBack: previous && (() => show(previous)) },
+        steps: { onBack: previous && (() => show(previous)), onSpent },
       }}
     />
   );
@@ -109,7 +110,10 @@ export function Onboarding({ navigation, route }: ScreenProps<"Onboarding">) {
   function show(step: Step) {
     if (step === cameFrom) return navigation.goBack();
     navigation.dispatch(StackActions.push(route.name, { step }));
-    // A later step can change this part, so its form is filled afresh on return.
+  }
+
+  // A later step can change this part, and the old form would save the old value over it.
+  function refillOnReturn() {
     const stop = navigation.addListener("focus", () => {
       stop();
       setVisit(visit + 1);
@@ -118,7 +122,15 @@ export function Onboarding({ navigation, route }: ScreenProps<"Onboarding">) {
 
   return (
     <WithOwnProfile fromSaved={cameFrom !== undefined}>
-      {(profile) => <OneStep key={visit} profile={profile} addressed={stepOf(route)} show={show} />}
+      {(profile) => (
+        <OneStep
+          key={visit}
+          profile={profile}
+          addressed={stepOf(route)}
+          show={show}
+          onSpent={refillOnReturn}
+        />
+      )}
     </WithOwnProfile>
   );
 }

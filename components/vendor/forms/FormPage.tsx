@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton, Notice, OfflineNotice, Page, Text } from "@/components/ui";
@@ -11,7 +12,11 @@ export interface Flow {
   header?: ReactNode;
   onDone: () => void;
   /** Present in Onboarding, where a step can also be left for later. */
-  steps?: { onBack?: () => void };
+  steps?: {
+    onBack?: () => void;
+    /** Another screen has covered this form, which holds nothing worth keeping. */
+    onSpent: () => void;
+  };
 }
 
 export interface FormProps {
@@ -42,6 +47,7 @@ interface Props {
 }
 
 export function FormPage({ flow, title, hint, draft, missing, interlude, children }: Props) {
+  const navigation = useNavigation();
   const [tried, setTried] = useState(false);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
@@ -59,6 +65,11 @@ export function FormPage({ flow, title, hint, draft, missing, interlude, childre
   useEffect(() => {
     if (exit) leave();
   }, [exit]);
+  // A browser's Forward covers a step without its buttons.
+  const covered = useEffectEvent(() => {
+    if (exit || (draft && !changed)) flow.steps?.onSpent();
+  });
+  useEffect(() => navigation.addListener("blur", () => covered()), [navigation]);
 
   async function save() {
     setTried(true);
