@@ -36,6 +36,13 @@ test("leaving with unsaved text asks first", async () => {
   expect(bodiesSentTo("PATCH /vendors/me")).toEqual([]);
 });
 
+test("an idea is not offered once it is written, in any letter case", async () => {
+  edit("bio");
+  await type("What's included (optional)", "SOFT-TOP  board and a wetsuit");
+  expect(screen.queryByRole("button", { name: /Soft-top board|Wetsuit/ })).toBeNull();
+  expect(screen.getByRole("button", { name: "Ocean safety briefing" })).toBeOnTheScreen();
+});
+
 test("a rate past the limit is not sent, and a good one saves and leaves", async () => {
   const { currentRoute } = edit("rate");
   await type(RATE, "2,001");

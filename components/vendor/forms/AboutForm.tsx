@@ -4,7 +4,7 @@ import { Chip, ChipRow, Field } from "@/components/ui";
 import { space } from "@/constants/theme";
 import { MAX_LENGTH, MIN_BIO_LENGTH } from "@/domain/limits";
 import type { VendorType } from "@/domain/people";
-import { lengthOf, textProblem } from "@/domain/text";
+import { lengthOf, searchForm, textProblem } from "@/domain/text";
 import { counted } from "@/domain/wording";
 import { useUpdateProfile } from "@/hooks/ownProfile";
 import { FormPage, type FormProps } from "./FormPage";
@@ -25,7 +25,9 @@ export function AboutForm({ profile, flow }: FormProps) {
   const toGo = short > 0 ? `Write at least ${counted(short, "more character")}.` : undefined;
   const bioProblem = textProblem(bio, MAX_LENGTH.bio) ?? toGo;
   const includedProblem = textProblem(included, MAX_LENGTH.included);
-  const ideas = IDEAS[profile.type ?? "instructor"].filter((idea) => !included.includes(idea));
+  const ideas = IDEAS[profile.type ?? "instructor"].filter(
+    (idea) => !searchForm(included).includes(searchForm(idea)),
+  );
 
   return (
     <FormPage
