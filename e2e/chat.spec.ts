@@ -3,6 +3,7 @@ import { bookConfirmed } from "@/server/testing/market";
 import { button } from "./testing/booking";
 import {
   bubble,
+  delayFirstScroll,
   expectBubbles,
   expectSaved,
   input,
@@ -157,6 +158,34 @@ test("a long thread opens at its first unread message and holds its place", asyn
     await expect(bubble(page, "Wave 1")).toBeInViewport({ timeout: 300 });
   }).toPass();
   for (const one of [sam, vera]) one.socket.close();
+});
+
+test("a slow browser reads only what it shows, and quick scrolling keeps a Tab stop", async ({
+  demo,
+  openAs,
+}) => {
+  const { surfer, vendor, threadId, path } = await newPair(demo);
+  const vera = await device(demo, vendor, threadId);
+  for (let count = 1; count <= 30; count++) await vera.say(`Line ${count}`);
+  vera.socket.close();
+  const readSeq = async () => (await surfer.get(`/threads/${threadId}`)).readSeq;
+  const page = await openAs(surfer, "/account");
+  await page.addInitScript(delayFirstScroll);
+  await page.goto(path);
+
+  await expect.poll(readSeq).toBeGreaterThan(0);
+  expect(await readSeq()).toBeLessThan(20);
+
+  const list = page.getByTestId("messages");
+  const tabStops = await list.evaluateHandle((element) => {
+    const counts = new Set();
+    const count = () => counts.add(element.querySelectorAll("[tabindex='0']").length);
+    new MutationObserver(count).observe(element, { subtree: true, attributes: true });
+    return counts;
+  });
+  for (const key of ["End", "Home", "End"]) await list.press(key, { delay: 50 });
+  await expect.poll(readSeq).toBe(30);
+  expect(await tabStops.evaluate((counts) => [...counts])).toEqual([1]);
 });
 
 test("typing shows, Shift+Enter breaks the line, and a draft outlasts a reload", async ({

@@ -21,8 +21,11 @@ export function useThreadScroll<Snapshot>(snapshot: Snapshot) {
   const [leftAt, setLeftAt] = useState<Snapshot>();
   const [visibleSeq, setVisibleSeq] = useState(0);
 
-  const onViewableItemsChanged: ListProps["onViewableItemsChanged"] = ({ viewableItems }) =>
-    setVisibleSeq(Math.max(0, ...viewableItems.map(({ item }) => item.stored?.seq ?? 0)));
+  const onViewableItemsChanged: ListProps["onViewableItemsChanged"] = ({ viewableItems }) => {
+    // In a quick scroll, no row stays in view for long enough to count.
+    if (viewableItems.length === 0) return;
+    setVisibleSeq(Math.max(...viewableItems.map(({ item }) => item.stored?.seq ?? 0)));
+  };
 
   const onScroll: ListProps["onScroll"] = ({ nativeEvent: { contentOffset } }) =>
     setLeftAt((earlier) => (contentOffset.y > AWAY_PX ? (earlier ?? snapshot) : undefined));
@@ -35,7 +38,7 @@ export function useThreadScroll<Snapshot>(snapshot: Snapshot) {
   return {
     /** The snapshot from when the reader scrolled away from the end. Undefined at the end. */
     leftAt,
-    /** The newest stored message that is on screen. */
+    /** The newest stored message on screen, where the list last rested. */
     visibleSeq,
     listProps: { onScroll, scrollEventThrottle: 32, viewabilityConfigCallbackPairs },
   };
@@ -58,13 +61,17 @@ export function useOpeningAt(
 
   useEffect(() => {
     let placed = false;
-    // One more beat after placing lets the scroll land.
+    let frame = 0;
+    // One more beat after placing lets the scroll land, and a browser reports it with a frame.
     const timer = setInterval(() => {
       if (!placed) return void (placed = place());
       clearInterval(timer);
-      list.current?.recordInteraction();
+      frame = requestAnimationFrame(() => list.current?.recordInteraction());
     }, MEASURE_AGAIN_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      cancelAnimationFrame(frame);
+    };
   }, [list, rowId]);
 
   return {

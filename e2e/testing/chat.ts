@@ -40,3 +40,23 @@ export const expectBubbles = (page, labels) =>
 
 export const expectSaved = (page, text) =>
   expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+
+/** An init script that plays a busy browser: the frame that reports the first scroll comes late. */
+export function delayFirstScroll() {
+  const requestFrame = window.requestAnimationFrame;
+  const swallow = (event) => event.stopImmediatePropagation();
+  function delay(event) {
+    const { target } = event;
+    const waiting = [];
+    swallow(event);
+    addEventListener("scroll", swallow, true);
+    window.requestAnimationFrame = (callback) => waiting.push(callback);
+    setTimeout(() => {
+      removeEventListener("scroll", swallow, true);
+      window.requestAnimationFrame = requestFrame;
+      target.dispatchEvent(new Event("scroll"));
+      for (const callback of waiting) callback(performance.now());
+    }, 600);
+  }
+  addEventListener("scroll", delay, { capture: true, once: true });
+}
